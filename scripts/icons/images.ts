@@ -25,7 +25,7 @@ const ADAPTIVE_LAYER_SIZE = 432;
 /** Fits the tile's corners in the 66 dp circle that every launcher mask leaves visible. */
 const SAFE_ZONE_SCALE = 0.66;
 
-const ICON_TILE = drawTileShadow(0.6) + drawTile(LIGHT_TILE_COLORS);
+const ICON_TILE = drawTileShadow("#000000", 0.5) + drawTile(LIGHT_TILE_COLORS);
 
 /** Every generated image, by file name. */
 export const IMAGES = {
@@ -49,14 +49,15 @@ export const IMAGES = {
   "splash-light.png": {
     size: 768,
     hasAlpha: true,
-    layers: [drawTileShadow(0.2), drawTile(LIGHT_TILE_COLORS)],
+    layers: [drawTileShadow("#7A4E2C", 0.4), drawTile(LIGHT_TILE_COLORS)],
   },
   "splash-dark.png": { size: 768, hasAlpha: true, layers: [drawTile(DARK_TILE_COLORS)] },
 } satisfies Record<string, ImageDefinition>;
 
 export function renderPng({ size, hasAlpha, layers }: ImageDefinition): Promise<Buffer> {
   const svg = `
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}">
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}"
+      color-interpolation-filters="sRGB">
       ${layers.join("")}
     </svg>`;
   return sharp(Buffer.from(svg))

@@ -27,12 +27,12 @@ export const DARK_TILE_COLORS: TileColors = {
   label: "#2A1F12",
 };
 
-const OUTLINE = `x="192" y="176" width="640" height="672" rx="104"`;
-const FACE = `x="192" y="176" width="640" height="628" rx="104"`;
+const OUTLINE = `x="192" y="176" width="640" height="672" rx="96"`;
+const FACE = `x="192" y="176" width="640" height="628" rx="96"`;
 
 const GLYPHS = `
-  <path d="${LETTER_T_PATH}" transform="translate(294 672) scale(0.62)" />
-  <path d="${DIGIT_ONE_PATH}" transform="translate(662 740) scale(0.22)" />`;
+  <path d="${LETTER_T_PATH}" transform="translate(304 674) scale(0.59)" />
+  <path d="${DIGIT_ONE_PATH}" transform="translate(664 736) scale(0.21)" />`;
 
 /** Returns SVG elements for the letter tile, centered on the canvas. */
 export function drawTile(colors: TileColors): string {
@@ -52,19 +52,20 @@ export function drawTile(colors: TileColors): string {
     </linearGradient>
     <clipPath id="faceClip"><rect ${FACE} /></clipPath>
     <rect ${OUTLINE} fill="url(#edge)" />
-    <rect ${FACE} fill="url(#face)" stroke="url(#bevel)" stroke-width="14" clip-path="url(#faceClip)" />
-    <g fill="${colors.highlight}" transform="translate(0 5)">${GLYPHS}</g>
+    <rect ${FACE} fill="url(#face)" stroke="url(#bevel)" stroke-width="14"
+      clip-path="url(#faceClip)" />
+    <g fill="${colors.highlight}" opacity="0.8" transform="translate(0 4)">${GLYPHS}</g>
     <g fill="${colors.label}">${GLYPHS}</g>`;
 }
 
 /** Returns SVG elements for the tile's ambient shadow and contact shadow. */
-export function drawTileShadow(opacity: number): string {
+export function drawTileShadow(color: string, opacity: number): string {
   return `
     <filter id="ambientBlur" x="-20%" y="-20%" width="140%" height="140%">
       <feGaussianBlur stdDeviation="30" />
     </filter>
     <filter id="contactBlur"><feGaussianBlur stdDeviation="7" /></filter>
-    <g fill="#1C0F06" opacity="${opacity}">
+    <g fill="${color}" opacity="${opacity}">
       <rect ${OUTLINE} transform="translate(0 34)" filter="url(#ambientBlur)" />
       <rect ${OUTLINE} transform="translate(0 8)" filter="url(#contactBlur)" />
     </g>`;
