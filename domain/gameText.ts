@@ -1,0 +1,78 @@
+import { isLastTurnFilled } from "./entries";
+import { type Game, MAX_TURN_COUNT } from "./game";
+import { type GameSummary, getTurnCount } from "./gameSummary";
+import { joinNames } from "./names";
+import { formatCount, formatPoints } from "./numbers";
+import { getStandings, sortByRank, type Standing } from "./standings";
+
+type LeadVerbs = { single: string; shared: string };
+
+export function getDisplayTitle({ title }: Pick<Game, "title">): string {
+  return title || "Word game";
+}
+
+function describeLeaders(summary: GameSummary, verbs: LeadVerbs): string {
+  const standings = sortByRank(getStandings(summary));
+  const leaderNames = standings.filter(({ isLeader }) => isLeader).map(({ name }) => name);
+  if (leaderNames.length === 0) {
+    return "No scores yet";
+  }
+  if (leaderNames.length > 1) {
+    return `${joinNames(leaderNames)} ${verbs.shared}`;
+  }
+  return `${leaderNames[0]} ${verbs.single} by ${standings[1].pointsBehind}`;
+}
+
+/** Returns text such as "Ana leads by 49", "Ben won by 17" or "Cy and Dee tied". */
+export function describeOutcome(summary: GameSummary): string {
+  return summary.status === "finished"
+    ? describeLeaders(summary, { single: "won", shared: "tied" })
+    : describeLeaders(summary, { single: "leads", shared: "lead" });
+}
+
+/** Returns "Ana wins by 31" or "Ana and Ben tie". */
+export function describeWinners(summary: GameSummary): string {
+  return describeLeaders(summary, { single: "wins", shared: "tie" });
+}
+
+/** Returns "Turn 7" while the game is in progress, and "14 turns" once it is finished. */
+export function describeTurnCount(summary: GameSummary): string {
+  const turnCount = getTurnCount(summary);
+  return summary.status === "finished" ? formatCount(turnCount, "turn") : `Turn ${turnCount}`;
+}
+
+export function describeActivePlayer(game: Game, isTimerExpired: boolean): string {
+  if (isLastTurnFilled(game)) {
+    return `All ${MAX_TURN_COUNT} turns played`;
+  }
+  const { name } = game.players[game.activeSeat];
+  return isTimerExpired ? `Time’s up for ${name}` : `${name} to play`;
+}
+
+/** Returns "Ana 212, Ben 198", in seat order. */
+export function listTotals(summary: GameSummary): string {
+  return getStandings(summary)
+    .map(({ name, total }) => `${name} ${formatPoints(total)}`)
+    .join(", ");
+}
+
+/** Returns the accessible name of a total: "Ana, total 24". */
+export function describeTotal({ name, total }: Standing): string {
+  return `${name}, total ${formatPoints(total)}`;
+}
+
+/** Returns "Leads", "Winner", "Tied" or "49 behind", or "" before the first entry. */
+export function describePosition(summary: GameSummary, seat: number): string {
+  const standings = getStandings(summary);
+  const leaderCount = standings.filter(({ isLeader }) => isLeader).length;
+  if (leaderCount === 0) {
+    return "";
+  }
+  if (!standings[seat].isLeader) {
+    return `${standings[seat].pointsBehind} behind`;
+  }
+  if (leaderCount > 1) {
+    return "Tied";
+  }
+  return summary.status === "finished" ? "Winner" : "Leads";
+}

@@ -1,0 +1,28 @@
+import { type GameSummary, getTurnCount } from "./gameSummary";
+import { getDisplayTitle, listTotals } from "./gameText";
+import type { ScoreTable, ScoreTableRow } from "./scoreTable";
+
+/** Returns "Sunday game — Turn 7: Ana 212, Ben 198". */
+export function formatScoreMessage(summary: GameSummary): string {
+  return `${getDisplayTitle(summary)} — Turn ${getTurnCount(summary)}: ${listTotals(summary)}`;
+}
+
+export function formatMailSubject({ title, date }: ScoreTable): string {
+  return `${title} — scores, ${date}`;
+}
+
+/** Renders `table` as one line for each row, which stays readable in a proportional font. */
+export function renderScoreTableText(table: ScoreTable): string {
+  function renderRow({ label, cells }: ScoreTableRow): string {
+    const seatTexts = cells.map((cell, seat) => `${table.headerRow.cells[seat]} ${cell || "–"}`);
+    const isTurnRow = /^\d+$/.test(label);
+    return `${isTurnRow ? `Turn ${label}` : label}: ${seatTexts.join(", ")}`;
+  }
+
+  const paragraphs = [
+    `${table.title}\n${table.date} · ${table.outcome}`,
+    table.bodyRows.map(renderRow).join("\n"),
+    renderRow(table.totalRow),
+  ];
+  return paragraphs.filter((paragraph) => paragraph !== "").join("\n\n");
+}
