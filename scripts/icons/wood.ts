@@ -1,10 +1,10 @@
 const GRAIN_LINE_COUNT = 64;
 const GRAIN_LINE_SPACING = 19;
 
-/** The x coordinates of a grain line's vertices, from beyond one canvas edge to beyond the other. */
+/** The x coordinates of a grain line's vertices, which extend past both edges of the canvas. */
 const VERTEX_X_COORDINATES = Array.from({ length: 67 }, (_, index) => (index - 1) * 16);
 
-/** Returns SVG elements for walnut that fills the canvas: a gradient, fine fibers and grain lines. */
+/** Returns SVG elements for walnut that fills the canvas: a gradient, fibers and grain lines. */
 export function drawWood(): string {
   const grainLines = Array.from({ length: GRAIN_LINE_COUNT }, (_, index) => drawGrainLine(index));
   return `
@@ -40,5 +40,6 @@ function drawGrainLine(lineIndex: number): string {
     lowerVertices.unshift(`${x},${y + width}`);
   }
   const opacity = 0.13 + 0.06 * Math.sin(lineIndex * 1.3);
-  return `<polygon points="${[...upperVertices, ...lowerVertices].join(" ")}" opacity="${opacity}" />`;
+  const points = [...upperVertices, ...lowerVertices].join(" ");
+  return `<polygon points="${points}" opacity="${opacity}" />`;
 }

@@ -2,7 +2,7 @@ import sharp from "sharp";
 
 import { IMAGES, renderPng } from "../images";
 
-/** Returns the diameter of the centered circle around all opaque pixels, in an image `widthDp` wide. */
+/** Returns the diameter of the centered circle around all opaque pixels, at width `widthDp`. */
 async function getOpaqueDiameterDp(png: Buffer, widthDp: number) {
   const alphas = await sharp(png).resize(widthDp).extractChannel("alpha").raw().toBuffer();
   const center = (widthDp - 1) / 2;
