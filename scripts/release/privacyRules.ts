@@ -1,6 +1,6 @@
 type ManifestElement = { $: Record<string, string> };
 
-/** The parts of `_internal.modResults`, from `expo config --type introspect`, that the rules read. */
+/** A subset of `_internal.modResults` in the output of `expo config --type introspect`. */
 export type NativeConfig = {
   android: { manifest: { manifest: AndroidManifest } };
   ios: { infoPlist: Record<string, unknown> };
