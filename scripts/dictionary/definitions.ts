@@ -1,0 +1,110 @@
+import { groupValues } from "./collections";
+import { findInflections, type Inflection } from "./inflections";
+import { createLemmaResolver, type Lemma } from "./lemmas";
+import { type PartOfSpeech, selectSenses, type Sense } from "./sense";
+import type { Sources } from "./sources/readSources";
+import { sumFrequencies } from "./sources/wordNet";
+import type { Supplement } from "./supplement";
+
+const FUNCTION_PARTS_OF_SPEECH: PartOfSpeech[] = ["pronoun", "preposition", "conjunction"];
+const MAX_FUNCTION_WORD_LEVEL = 35;
+const MAX_COMMON_LEVEL = 50;
+
+function groupByPartOfSpeech(senses: Sense[]): Sense[][] {
+  return groupValues(senses, (sense) => sense.partOfSpeech);
+}
+
+function isInflectedSense({ link }: Sense): boolean {
+  return link !== undefined && link.relation !== "Variant";
+}
+
+/** Returns up to three senses for each key of `wordLevels`. */
+export function defineWords(
+  wordLevels: Map<string, number>,
+  sources: Sources,
+  supplement: Supplement,
+): Map<string, Sense[]> {
+  const getLemma = createLemmaResolver(sources, supplement);
+
+  function getLevel(word: string): number {
+    return wordLevels.get(word) ?? Infinity;
+  }
+
+  function getBaseFrequency({ baseWord, partOfSpeech }: Inflection): number {
+    const senses = sources.wordNet.get(baseWord) ?? [];
+    return sumFrequencies(senses.filter((sense) => sense.partOfSpeech === partOfSpeech));
+  }
+
+  function getLinkedSenses(inflection: Inflection, tier: keyof Lemma): Sense[] {
+    const { relation, baseWord, partOfSpeech } = inflection;
+    return getLemma(baseWord)
+      [tier].filter((sense) => sense.partOfSpeech === partOfSpeech && !isInflectedSense(sense))
+      .map(({ meaning }) => ({ partOfSpeech, meaning, link: { relation, baseWord } }));
+  }
+
+  /** Keeps the most frequent regular and irregular base word of each part of speech. */
+  function selectInflections(word: string, tier: keyof Lemma): Inflection[] {
+    const inflections = findInflections(word, sources.irregularForms, (text) =>
+      wordLevels.has(text),
+    )
+      .filter((inflection) => getLinkedSenses(inflection, tier).length > 0)
+      .sort(
+        (left, right) =>
+          getBaseFrequency(right) - getBaseFrequency(left) ||
+          getLevel(left.baseWord) - getLevel(right.baseWord),
+      );
+    return groupValues(inflections, ({ partOfSpeech }) => partOfSpeech).flatMap(
+      ([first, ...others]) => [
+        first,
+        ...others.filter((other) => other.isIrregular && other.baseWord !== first.baseWord),
+      ],
+    );
+  }
+
+  /** WordNet has no pronouns, prepositions or conjunctions, so it knows "while" only as a noun. */
+  function getFunctionWordSenses(word: string): Sense[] {
+    if (getLevel(word) > MAX_FUNCTION_WORD_LEVEL) {
+      return [];
+    }
+    return getLemma(word)
+      .fallbackSenses.filter((sense) => FUNCTION_PARTS_OF_SPEECH.includes(sense.partOfSpeech))
+      .slice(0, 1);
+  }
+
+  function getModernSenseGroups(word: string): Sense[][] {
+    const ownGroups = groupByPartOfSpeech([
+      ...getFunctionWordSenses(word),
+      ...getLemma(word).modernSenses,
+    ]);
+    // A defined word does not inflect a rarer one: "species" is not the plural of "specie".
+    const maxBaseLevel =
+      ownGroups.length > 0 ? Math.max(getLevel(word), MAX_COMMON_LEVEL) : Infinity;
+    const inflections = selectInflections(word, "modernSenses").filter(
+      ({ baseWord, isIrregular }) => isIrregular || getLevel(baseWord) <= maxBaseLevel,
+    );
+    const linkedGroups = inflections.map((inflection) =>
+      getLinkedSenses(inflection, "modernSenses"),
+    );
+    const ownFrequency = sumFrequencies(sources.wordNet.get(word) ?? []);
+    return inflections.some((inflection) => getBaseFrequency(inflection) >= ownFrequency)
+      ? [...linkedGroups, ...ownGroups]
+      : [...ownGroups, ...linkedGroups];
+  }
+
+  function getFallbackSenseGroups(word: string): Sense[][] {
+    const linkedGroups = selectInflections(word, "fallbackSenses").map((inflection) =>
+      getLinkedSenses(inflection, "fallbackSenses").slice(0, 1),
+    );
+    return [...groupByPartOfSpeech(getLemma(word).fallbackSenses), ...linkedGroups];
+  }
+
+  function defineWord(word: string): Sense[] {
+    if (supplement.definitions.has(word)) {
+      return getLemma(word).modernSenses;
+    }
+    const modernGroups = getModernSenseGroups(word);
+    return selectSenses(modernGroups.length > 0 ? modernGroups : getFallbackSenseGroups(word));
+  }
+
+  return new Map([...wordLevels.keys()].map((word) => [word, defineWord(word)]));
+}

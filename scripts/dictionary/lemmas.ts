@@ -1,0 +1,134 @@
+import { deriveSense } from "./derivations";
+import { convertSentenceToMeaning } from "./meaningText";
+import { type Link, parseLink, type PartOfSpeech, type Sense } from "./sense";
+import type { Sources } from "./sources/readSources";
+import type { Scowl } from "./sources/scowl";
+import { isSimilarSpelling, listUsSpellings } from "./spellingVariants";
+import type { Supplement } from "./supplement";
+
+const MAX_EVERYDAY_LEVEL = 35;
+
+/** The senses that a word has in its own right, as opposed to those of an inflection. */
+export type Lemma = {
+  /** From the supplement or WordNet, for the word itself or for its US spelling. */
+  modernSenses: Sense[];
+  /** From Webster's 1913, or derived from an affix. */
+  fallbackSenses: Sense[];
+};
+
+/** Omits names such as "Small" and "Young", which start a sentence as everyday words. */
+function listProperNouns({ capitalizedWords, wordLevels }: Scowl): Set<string> {
+  return new Set(
+    [...capitalizedWords].filter(
+      (word) =>
+        word.length > 1 && (wordLevels.get(word.toLowerCase()) ?? Infinity) > MAX_EVERYDAY_LEVEL,
+    ),
+  );
+}
+
+/** Returns a memoized function that collects the senses of a word from every source. */
+export function createLemmaResolver(
+  { scowl, wordNet, webster }: Sources,
+  supplement: Supplement,
+): (word: string) => Lemma {
+  const properNouns = listProperNouns(scowl);
+  const lemmas = new Map<string, Lemma>();
+
+  function findSense(word: string, partOfSpeech: PartOfSpeech): Sense | undefined {
+    const { modernSenses, fallbackSenses } = getLemma(word);
+    return [...modernSenses, ...fallbackSenses].find(
+      (sense) => sense.partOfSpeech === partOfSpeech,
+    );
+  }
+
+  function resolveLink(link: Link, partOfSpeech: PartOfSpeech): Sense | undefined {
+    const baseSense = findSense(link.baseWord, partOfSpeech);
+    return baseSense && { partOfSpeech, meaning: baseSense.meaning, link };
+  }
+
+  function getSupplementSenses(word: string): Sense[] | undefined {
+    return supplement.definitions.get(word)?.map(({ partOfSpeech, sentence }) => {
+      const link = parseLink(sentence);
+      const linkedSense = link && resolveLink(link, partOfSpeech);
+      return (
+        linkedSense ?? { partOfSpeech, meaning: convertSentenceToMeaning(sentence, properNouns) }
+      );
+    });
+  }
+
+  /** The transcription of Webster's 1913 has typing errors such as "apperance". */
+  function isCorrectlySpelled(meaning: string): boolean {
+    const words = meaning.match(/\b[a-z]{4,15}\b/g) ?? [];
+    return words.every((word) => scowl.wordLevels.has(word) && !supplement.exclusions.has(word));
+  }
+
+  function getWebsterSenses(word: string): Sense[] {
+    return (webster.get(word) ?? []).flatMap(({ partOfSpeech, sentences, crossReference }) => {
+      if (crossReference && isSimilarSpelling(word, crossReference)) {
+        return resolveLink({ relation: "Variant", baseWord: crossReference }, partOfSpeech) ?? [];
+      }
+      const meaning = sentences
+        .map((sentence) => convertSentenceToMeaning(sentence, properNouns))
+        .find(isCorrectlySpelled);
+      return meaning ? { partOfSpeech, meaning } : [];
+    });
+  }
+
+  function getFallbackSenses(word: string): Sense[] {
+    const websterSenses = getWebsterSenses(word);
+    if (websterSenses.length > 0) {
+      return websterSenses;
+    }
+    const derivedSense = deriveSense(
+      word,
+      (stem, partOfSpeech) => findSense(stem, partOfSpeech) !== undefined,
+    );
+    return derivedSense ? [derivedSense] : [];
+  }
+
+  function getUsSpellingLemma(word: string): Lemma | undefined {
+    if (scowl.standardSpellings.has(word)) {
+      return undefined;
+    }
+    const baseWord = listUsSpellings(word).find((text) => scowl.standardSpellings.has(text));
+    if (!baseWord) {
+      return undefined;
+    }
+    const link: Link = { relation: "Variant", baseWord };
+    const { modernSenses, fallbackSenses } = getLemma(baseWord);
+    return {
+      modernSenses: modernSenses.map((sense) => ({ ...sense, link })),
+      fallbackSenses: fallbackSenses.map((sense) => ({ ...sense, link })),
+    };
+  }
+
+  function buildLemma(word: string): Lemma {
+    const supplementSenses = getSupplementSenses(word);
+    if (supplementSenses) {
+      // The sources still define inflections in a part of speech that the supplement omits.
+      return {
+        modernSenses: supplementSenses,
+        fallbackSenses: [...(wordNet.get(word) ?? []), ...getWebsterSenses(word)],
+      };
+    }
+    const usLemma = getUsSpellingLemma(word);
+    const usFallbackSenses = usLemma?.fallbackSenses ?? [];
+    return {
+      modernSenses: wordNet.get(word) ?? usLemma?.modernSenses ?? [],
+      fallbackSenses: usFallbackSenses.length > 0 ? usFallbackSenses : getFallbackSenses(word),
+    };
+  }
+
+  function getLemma(word: string): Lemma {
+    let lemma = lemmas.get(word);
+    if (!lemma) {
+      // The empty lemma ends the recursion when two words refer to each other.
+      lemmas.set(word, { modernSenses: [], fallbackSenses: [] });
+      lemma = buildLemma(word);
+      lemmas.set(word, lemma);
+    }
+    return lemma;
+  }
+
+  return getLemma;
+}
