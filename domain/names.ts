@@ -3,12 +3,20 @@ import type { GameNames } from "./game";
 const MAX_NAME_LENGTH = 20;
 const MAX_TITLE_LENGTH = 40;
 
+/** Invisible characters that right-to-left keyboards and pasted contact names contain. */
+const BIDI_CONTROL_PATTERN = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+/** An unpaired surrogate has no UTF-8 encoding, so SQLite would return different text. */
+const UNPAIRED_SURROGATE_PATTERN = /^[\uD800-\uDFFF]$/;
+
 /** A message for each invalid field, and null for each valid one. */
 export type GameNameErrors = { title: string | null; playerNames: (string | null)[] };
 
 /** Composes accents, trims, and collapses each run of whitespace or control characters. */
 function normalizeText(text: string): string {
-  return text
+  return Array.from(text)
+    .filter((codePoint) => !UNPAIRED_SURROGATE_PATTERN.test(codePoint))
+    .join("")
+    .replace(BIDI_CONTROL_PATTERN, "")
     .normalize("NFC")
     .replace(/[\s\p{Cc}\u200B]+/gu, " ")
     .trim();
