@@ -42,7 +42,7 @@ export function scorePlay({ words, usesAllTiles }: Play): number {
 
 /** Returns the message for a `text` that cannot be shown as tiles. One letter is not an error. */
 export function validateWordText(text: string): string | null {
-  if (text.includes("?")) {
+  if (/[?？]/.test(text)) {
     return "Type the blank’s letter, then tap its tile and choose Blank.";
   }
   const { error } = parseWord(text);

@@ -5,6 +5,9 @@ const MAX_WORD_LENGTH = 15;
 /** Seven tiles form at most one main word and seven cross words. */
 export const MAX_PLAY_WORD_COUNT = 8;
 
+/** Includes the commas, semicolons and periods of Arabic, Chinese and Japanese keyboards. */
+const WORD_SEPARATOR_PATTERN = /[\s,;:./+&—\u060C\u061B\u3001\u3002\uFF0C\uFF1B]+/;
+
 export const WORD_ERROR_MESSAGES = {
   tooShort: `Type at least ${MIN_WORD_LENGTH} letters.`,
   tooLong: `A word has at most ${MAX_WORD_LENGTH} letters.`,
@@ -33,7 +36,7 @@ export function parseWord(text: string): { word: string; error: WordError | null
 /** Splits `text` into the words of one play. Apostrophes and hyphens do not separate words. */
 export function parseWordList(text: string): { words: string[]; errorMessage: string | null } {
   const parsedWords = text
-    .split(/[\s,;./+&]+/)
+    .split(WORD_SEPARATOR_PATTERN)
     .map(parseWord)
     .filter(({ word }) => word !== "");
   const words = parsedWords.map(({ word }) => word);
