@@ -1,9 +1,9 @@
 import {
   clearEntry,
+  compareCells,
   getEntry,
   getFocusedCell,
   hasSameValue,
-  isSameCell,
   setEntry,
   setFocusedCell,
 } from "./entries";
@@ -65,7 +65,7 @@ export function applyEntryEdit(
   }
 
   const editedGame = entry ? setEntry(game, entry) : clearEntry(game, cell);
-  const hasAdvanced = entry !== null && !isSameCell(getFocusedCell(editedGame), previousFocus);
+  const hasAdvanced = entry !== null && compareCells(getFocusedCell(editedGame), previousFocus) > 0;
   return {
     game: { ...editedGame, updatedAt: timestamp },
     timer: hasAdvanced && resetTimerOnAdvance ? reduceTimer(timer, "advance", nowMs) : timer,
@@ -89,10 +89,10 @@ export function undoEntryEdit(activeGame: ActiveGame, { timestamp }: ClockReadin
   };
 }
 
-/** Returns the message for the next call of `undoEntryEdit`, or null when there is no step. */
+/** Returns the message for the next call of `undoEntryEdit`, or null when it has no effect. */
 export function describeUndo({ game, undoStack }: ActiveGame): string | null {
   const step = undoStack.at(-1);
-  if (step === undefined) {
+  if (step === undefined || game.status === "finished") {
     return null;
   }
   const { cell, previousEntry } = step;
@@ -104,11 +104,16 @@ export function describeUndo({ game, undoStack }: ActiveGame): string | null {
   return `Undid ${name}’s ${formatPoints(getEntry(game, cell)?.points ?? 0)} in turn ${cell.turn}`;
 }
 
+/** Ignores "start" when the game is finished or its `timerSeconds` is 0. */
 export function applyTimerAction(
   activeGame: ActiveGame,
   action: TimerAction,
   { nowMs }: ClockReading,
 ): ActiveGame {
+  const { status, timerSeconds } = activeGame.game;
+  if (action === "start" && (status === "finished" || timerSeconds === 0)) {
+    return activeGame;
+  }
   const timer = reduceTimer(activeGame.timer, action, nowMs);
   return timer === activeGame.timer ? activeGame : { ...activeGame, timer };
 }
