@@ -60,20 +60,23 @@ export function createActiveGameStore(game: Game, gameStore: GameStore): ActiveG
     return true;
   }
 
+  async function writeCurrentGame(): Promise<boolean> {
+    const isSaved = await writeGame(state.activeGame);
+    if (!isSaved) {
+      setState({ failedSaveCount: state.failedSaveCount + 1 });
+    }
+    return isSaved;
+  }
+
   function saveCurrentGame(): Promise<boolean> {
-    return enqueueTask(async () => {
-      const isSaved = await writeGame(state.activeGame);
-      if (!isSaved) {
-        setState({ failedSaveCount: state.failedSaveCount + 1 });
-      }
-      return isSaved;
-    });
+    return enqueueTask(writeCurrentGame);
   }
 
   async function applyUpdate(update: GameUpdate): Promise<boolean> {
     const activeGame = update(state.activeGame, readClock());
     if (activeGame === state.activeGame) {
-      return true;
+      // `update` may repeat a change whose save is pending or has failed.
+      return enqueueTask(async () => state.failedSaveCount === 0 || writeCurrentGame());
     }
     setState({ activeGame });
     return saveCurrentGame();
