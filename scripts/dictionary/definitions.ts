@@ -3,12 +3,11 @@ import { findInflections, type Inflection } from "./inflections";
 import { createLemmaResolver, type Lemma } from "./lemmas";
 import { type PartOfSpeech, selectSenses, type Sense } from "./sense";
 import type { Sources } from "./sources/readSources";
+import { MAX_COMMON_LEVEL } from "./sources/scowl";
 import { sumFrequencies } from "./sources/wordNet";
 import type { Supplement } from "./supplement";
 
-const FUNCTION_PARTS_OF_SPEECH: PartOfSpeech[] = ["pronoun", "preposition", "conjunction"];
-const MAX_FUNCTION_WORD_LEVEL = 35;
-const MAX_COMMON_LEVEL = 50;
+const FUNCTION_PARTS_OF_SPEECH: PartOfSpeech[] = ["preposition", "conjunction"];
 
 function groupByPartOfSpeech(senses: Sense[]): Sense[][] {
   return groupValues(senses, (sense) => sense.partOfSpeech);
@@ -61,9 +60,10 @@ export function defineWords(
     );
   }
 
-  /** WordNet has no pronouns, prepositions or conjunctions, so it knows "while" only as a noun. */
+  /** WordNet has no prepositions or conjunctions, so it knows "aboard" only as an adverb. */
   function getFunctionWordSenses(word: string): Sense[] {
-    if (getLevel(word) > MAX_FUNCTION_WORD_LEVEL) {
+    const isAdverb = getLemma(word).modernSenses.some((sense) => sense.partOfSpeech === "adverb");
+    if (!isAdverb || getLevel(word) > MAX_COMMON_LEVEL) {
       return [];
     }
     return getLemma(word)
@@ -73,14 +73,12 @@ export function defineWords(
 
   function getModernSenseGroups(word: string): Sense[][] {
     const ownGroups = groupByPartOfSpeech([
-      ...getFunctionWordSenses(word),
       ...getLemma(word).modernSenses,
+      ...getFunctionWordSenses(word),
     ]);
     // A defined word does not inflect a rarer one: "species" is not the plural of "specie".
-    const maxBaseLevel =
-      ownGroups.length > 0 ? Math.max(getLevel(word), MAX_COMMON_LEVEL) : Infinity;
     const inflections = selectInflections(word, "modernSenses").filter(
-      ({ baseWord, isIrregular }) => isIrregular || getLevel(baseWord) <= maxBaseLevel,
+      ({ baseWord }) => ownGroups.length === 0 || getLevel(baseWord) <= getLevel(word),
     );
     const linkedGroups = inflections.map((inflection) =>
       getLinkedSenses(inflection, "modernSenses"),

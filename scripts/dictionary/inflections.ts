@@ -10,18 +10,25 @@ type RegularRule = {
   suffix: Suffix;
   partOfSpeech: InflectedPartOfSpeech;
   relation: Relation;
-  /** Another form that must be a word too. "Owner" is no comparative, as "ownest" is no word. */
-  requiredSuffix?: Suffix;
+  /** One of these forms must be a word too: "owner" is no comparative, as "ownest" is no word. */
+  siblingSuffixes?: Suffix[];
 };
 
 const REGULAR_RULES: RegularRule[] = [
   { suffix: "s", partOfSpeech: "noun", relation: "Plural" },
-  { suffix: "s", partOfSpeech: "verb", relation: "Third-person singular", requiredSuffix: "ing" },
+  {
+    suffix: "s",
+    partOfSpeech: "verb",
+    relation: "Third-person singular",
+    siblingSuffixes: ["ed", "ing"],
+  },
   { suffix: "ed", partOfSpeech: "verb", relation: "Past tense" },
   { suffix: "ing", partOfSpeech: "verb", relation: "Present participle" },
-  { suffix: "er", partOfSpeech: "adjective", relation: "Comparative", requiredSuffix: "est" },
-  { suffix: "est", partOfSpeech: "adjective", relation: "Superlative", requiredSuffix: "er" },
+  { suffix: "er", partOfSpeech: "adjective", relation: "Comparative", siblingSuffixes: ["est"] },
+  { suffix: "est", partOfSpeech: "adjective", relation: "Superlative", siblingSuffixes: ["er"] },
 ];
+
+const VERB_PREFIX_PATTERN = /^(fore|inter|mis|out|over|pre|re|under|un|up)/;
 
 /** Plural endings of loanwords and compounds, each with its singular ending. */
 const PLURAL_ENDINGS: [RegExp, string][] = [
@@ -42,6 +49,7 @@ const PLURAL_ENDINGS: [RegExp, string][] = [
   [/(?<=...)ices$/, "ix"],
   [/(?<=...)mata$/, "ma"],
   [/eaux$/, "eau"],
+  [/sful$/, "ful"],
 ];
 
 function getIrregularVerbRelation(form: string, verbForms: Map<string, string>): Relation {
@@ -63,16 +71,35 @@ function findIrregularInflections(word: string, irregularForms: IrregularForms):
     ["verb", getIrregularVerbRelation(word, irregularForms.verb)],
     ["adjective", word.endsWith("st") ? "Superlative" : "Comparative"],
   ];
-  return relations.flatMap(([partOfSpeech, relation]) => {
-    const baseWord = irregularForms[partOfSpeech].get(word);
-    return baseWord ? [{ baseWord, relation, partOfSpeech, isIrregular: true }] : [];
-  });
+  // WordNet wrongly lists "crying" as a plural.
+  return relations
+    .filter(([partOfSpeech]) => partOfSpeech === "verb" || !word.endsWith("ing"))
+    .flatMap(([partOfSpeech, relation]) => {
+      const baseWord = irregularForms[partOfSpeech].get(word);
+      return baseWord && baseWord !== word
+        ? [{ baseWord, relation, partOfSpeech, isIrregular: true }]
+        : [];
+    });
+}
+
+/** WordNet lists "sold" but not "resold". */
+function findPrefixedVerbForms(word: string, irregularForms: IrregularForms): Inflection[] {
+  const prefix = VERB_PREFIX_PATTERN.exec(word)?.[0];
+  if (!prefix) {
+    return [];
+  }
+  return findIrregularInflections(word.slice(prefix.length), irregularForms)
+    .filter(({ partOfSpeech }) => partOfSpeech === "verb")
+    .map((inflection) => ({ ...inflection, baseWord: prefix + inflection.baseWord }));
 }
 
 function findRegularInflections(word: string, isWord: (text: string) => boolean): Inflection[] {
-  return REGULAR_RULES.flatMap(({ suffix, partOfSpeech, relation, requiredSuffix }) =>
+  return REGULAR_RULES.flatMap(({ suffix, partOfSpeech, relation, siblingSuffixes }) =>
     removeSuffix(word, suffix)
-      .filter((stem) => !requiredSuffix || appendSuffix(stem, requiredSuffix).some(isWord))
+      .filter(
+        (stem) =>
+          siblingSuffixes?.flatMap((sibling) => appendSuffix(stem, sibling)).some(isWord) ?? true,
+      )
       .map((baseWord) => ({ baseWord, relation, partOfSpeech, isIrregular: false })),
   );
 }
@@ -94,6 +121,7 @@ export function findInflections(
 ): Inflection[] {
   return [
     ...findIrregularInflections(word, irregularForms),
+    ...findPrefixedVerbForms(word, irregularForms),
     ...findRegularInflections(word, isWord),
     // A word that has a regular plural is a singular.
     ...(isWord(`${word}s`) ? [] : findPluralsByEnding(word)),

@@ -1,8 +1,8 @@
-import { deriveSense } from "./derivations";
+import { deriveSense, type StemConstraint } from "./derivations";
 import { convertSentenceToMeaning } from "./meaningText";
 import { type Link, parseLink, type PartOfSpeech, type Sense } from "./sense";
 import type { Sources } from "./sources/readSources";
-import type { Scowl } from "./sources/scowl";
+import { MAX_COMMON_LEVEL, type Scowl } from "./sources/scowl";
 import { isSimilarSpelling, listUsSpellings } from "./spellingVariants";
 import type { Supplement } from "./supplement";
 
@@ -26,6 +26,16 @@ function listProperNouns({ capitalizedWords, wordLevels }: Scowl): Set<string> {
   );
 }
 
+/** A spelling rule can lead to an unrelated word, so WordNet must agree where it knows both. */
+function canReplaceLemma(ownLemma: Lemma, usLemma: Lemma): boolean {
+  const usMeanings = [...usLemma.modernSenses, ...usLemma.fallbackSenses].map(
+    (sense) => sense.meaning,
+  );
+  return ownLemma.modernSenses.length > 0
+    ? ownLemma.modernSenses.some((sense) => sense.meaning === usMeanings[0])
+    : usMeanings.length > 0;
+}
+
 /** Returns a memoized function that collects the senses of a word from every source. */
 export function createLemmaResolver(
   { scowl, wordNet, webster }: Sources,
@@ -34,15 +44,15 @@ export function createLemmaResolver(
   const properNouns = listProperNouns(scowl);
   const lemmas = new Map<string, Lemma>();
 
-  function findSense(word: string, partOfSpeech: PartOfSpeech): Sense | undefined {
+  function listSenses(word: string, partOfSpeech: PartOfSpeech): Sense[] {
     const { modernSenses, fallbackSenses } = getLemma(word);
-    return [...modernSenses, ...fallbackSenses].find(
+    return [...modernSenses, ...fallbackSenses].filter(
       (sense) => sense.partOfSpeech === partOfSpeech,
     );
   }
 
   function resolveLink(link: Link, partOfSpeech: PartOfSpeech): Sense | undefined {
-    const baseSense = findSense(link.baseWord, partOfSpeech);
+    const baseSense = listSenses(link.baseWord, partOfSpeech).at(0);
     return baseSense && { partOfSpeech, meaning: baseSense.meaning, link };
   }
 
@@ -58,13 +68,24 @@ export function createLemmaResolver(
 
   /** The transcription of Webster's 1913 has typing errors such as "apperance". */
   function isCorrectlySpelled(meaning: string): boolean {
-    const words = meaning.match(/\b[a-z]{4,15}\b/g) ?? [];
+    const words = meaning.replace(/\betc\b/g, "").match(/\b[a-z]{2,15}\b/g) ?? [];
     return words.every((word) => scowl.wordLevels.has(word) && !supplement.exclusions.has(word));
+  }
+
+  /** A cross-reference does not say which of several homographs it refers to. */
+  function hasHomographs(word: string, partOfSpeech: PartOfSpeech): boolean {
+    return (
+      (webster.get(word) ?? []).filter((entry) => entry.partOfSpeech === partOfSpeech).length > 1
+    );
   }
 
   function getWebsterSenses(word: string): Sense[] {
     return (webster.get(word) ?? []).flatMap(({ partOfSpeech, sentences, crossReference }) => {
-      if (crossReference && isSimilarSpelling(word, crossReference)) {
+      if (
+        crossReference &&
+        isSimilarSpelling(word, crossReference) &&
+        !hasHomographs(crossReference, partOfSpeech)
+      ) {
         return resolveLink({ relation: "Variant", baseWord: crossReference }, partOfSpeech) ?? [];
       }
       const meaning = sentences
@@ -74,15 +95,26 @@ export function createLemmaResolver(
     });
   }
 
+  function isSuitableStem(stem: string, { partOfSpeech, mustBeCommon }: StemConstraint): boolean {
+    if (mustBeCommon && (scowl.wordLevels.get(stem) ?? Infinity) > MAX_COMMON_LEVEL) {
+      return false;
+    }
+    const { modernSenses, fallbackSenses } = getLemma(stem);
+    const senses = mustBeCommon ? modernSenses : [...modernSenses, ...fallbackSenses];
+    // Many nouns have a minor adjective sense, but "nongame" does not mean "not game".
+    const relevantSenses = partOfSpeech === "adjective" ? senses.slice(0, 1) : senses;
+    return (
+      scowl.wordLevels.has(stem) &&
+      relevantSenses.some((sense) => sense.partOfSpeech === partOfSpeech)
+    );
+  }
+
   function getFallbackSenses(word: string): Sense[] {
     const websterSenses = getWebsterSenses(word);
     if (websterSenses.length > 0) {
       return websterSenses;
     }
-    const derivedSense = deriveSense(
-      word,
-      (stem, partOfSpeech) => findSense(stem, partOfSpeech) !== undefined,
-    );
+    const derivedSense = deriveSense(word, (text) => scowl.wordLevels.has(text), isSuitableStem);
     return derivedSense ? [derivedSense] : [];
   }
 
@@ -111,12 +143,12 @@ export function createLemmaResolver(
         fallbackSenses: [...(wordNet.get(word) ?? []), ...getWebsterSenses(word)],
       };
     }
-    const usLemma = getUsSpellingLemma(word);
-    const usFallbackSenses = usLemma?.fallbackSenses ?? [];
-    return {
-      modernSenses: wordNet.get(word) ?? usLemma?.modernSenses ?? [],
-      fallbackSenses: usFallbackSenses.length > 0 ? usFallbackSenses : getFallbackSenses(word),
+    const ownLemma = {
+      modernSenses: wordNet.get(word) ?? [],
+      fallbackSenses: getFallbackSenses(word),
     };
+    const usLemma = getUsSpellingLemma(word);
+    return usLemma && canReplaceLemma(ownLemma, usLemma) ? usLemma : ownLemma;
   }
 
   function getLemma(word: string): Lemma {

@@ -14,7 +14,7 @@ export function dropTrailingClauses(text: string): string {
   while (clauses.length > 1 && clauses.join("; ").length > PREFERRED_MAX_LENGTH) {
     clauses.pop();
   }
-  return clauses.join("; ");
+  return clauses.join("; ").replace(/\.$/, "");
 }
 
 /** Converts a capitalized sentence to the form of `Sense.meaning`, which can follow a colon. */

@@ -1,3 +1,5 @@
+import { groupValues } from "./collections";
+
 export const MAX_SENSE_COUNT = 3;
 
 export const PARTS_OF_SPEECH = [
@@ -39,14 +41,14 @@ export type Sense = {
   link?: Link;
 };
 
-/** Takes the first element of each group, then the second of each, up to `MAX_SENSE_COUNT`. */
-export function selectSenses<Element>(groups: Element[][]): Element[] {
-  const selected = groups
-    .flatMap((group) => group.map((element, index) => ({ element, index })))
-    .sort((left, right) => left.index - right.index)
-    .slice(0, MAX_SENSE_COUNT)
-    .map(({ element }) => element);
-  return groups.flat().filter((element) => selected.includes(element));
+/** Takes the first sense of each group, then the second of each, up to `MAX_SENSE_COUNT`. */
+export function selectSenses(groups: Sense[][]): Sense[] {
+  const firstSenses = groups.flatMap((group) => group.slice(0, 1));
+  const secondSenses = groups.flatMap((group) => group.slice(1, 2));
+  const selectedSenses = groupValues([...firstSenses, ...secondSenses], (sense) => sense.meaning)
+    .map(([sense]) => sense)
+    .slice(0, MAX_SENSE_COUNT);
+  return groups.flat().filter((sense) => selectedSenses.includes(sense));
 }
 
 /** Parses a sentence of exactly the form "Plural of goose.". */

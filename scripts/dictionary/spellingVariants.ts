@@ -1,9 +1,12 @@
+/** Shorter words share their consonants by coincidence. */
+const MIN_VARIANT_LENGTH = 4;
+
 /** Each pattern matches a British or variant spelling, and is paired with the US spelling. */
 const SPELLING_RULES: [RegExp, string][] = [
   [/(?<=..[iy])s(?=e|ing|a[bnt])/g, "z"],
   [/(?<=..)our/g, "or"],
-  [/(?<=[bghtv])re/g, "er"],
-  [/[ao]e(?=..)/g, "e"],
+  [/(?<=..[bghtv])re(?!e)/g, "er"],
+  [/[ao]e(?!ro)(?=..)/g, "e"],
   [/(?<=..)ll(?=[aeio])/g, "l"],
   [/(?<=[aio])l(?=$|ment|ful)/g, "ll"],
   [/ence/g, "ense"],
@@ -18,7 +21,7 @@ const SPELLING_RULES: [RegExp, string][] = [
   [/scept/g, "skept"],
   [/leuc/g, "leuk"],
   [/exion/g, "ection"],
-  [/(?<=...)(ey|ie)$/g, "y"],
+  [/(?<=...)ey$/g, "y"],
 ];
 
 /** Returns the results of applying each combination of spelling rules to `word`. */
@@ -42,5 +45,9 @@ function getConsonantKey(word: string): string {
 
 /** Returns whether two different words differ only in vowels and like-sounding consonants. */
 export function isSimilarSpelling(word: string, otherWord: string): boolean {
-  return word !== otherWord && getConsonantKey(word) === getConsonantKey(otherWord);
+  return (
+    word !== otherWord &&
+    Math.min(word.length, otherWord.length) >= MIN_VARIANT_LENGTH &&
+    getConsonantKey(word) === getConsonantKey(otherWord)
+  );
 }

@@ -1,4 +1,4 @@
-export type Suffix = "s" | "ed" | "ing" | "er" | "est" | "able";
+export type Suffix = "s" | "ed" | "ing" | "er" | "est";
 
 const CONSONANT_Y_PATTERN = /([^aeiou]|qu)y$/;
 const SHORT_FINAL_SYLLABLE_PATTERN = /(^|[^aeiou]|qu)[aeiouy][^aeiouwxy]$/;
@@ -6,7 +6,10 @@ const SHORT_MONOSYLLABLE_PATTERN = /^(y|[^aeiouy]*|s?qu)[aeiou][^aeiouhwxy]$/;
 
 function appendS(stem: string): string[] {
   if (CONSONANT_Y_PATTERN.test(stem)) {
-    return [`${stem.slice(0, -1)}ies`];
+    return [`${stem.slice(0, -1)}ies`, `${stem}s`];
+  }
+  if (/[aeiou][sz]$/.test(stem)) {
+    return [`${stem}es`, `${stem}${stem.slice(-1)}es`];
   }
   if (/(s|x|z|sh)$/.test(stem)) {
     return [`${stem}es`];
@@ -47,6 +50,7 @@ export function removeSuffix(word: string, suffix: Suffix): string[] {
     `${rest}e`,
     rest,
     rest.slice(0, -1),
+    rest.slice(0, -2),
     rest.replace(/ie?$/, "y"),
     rest.replace(/y$/, "ie"),
   ]);

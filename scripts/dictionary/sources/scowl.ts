@@ -1,5 +1,6 @@
 /** Level 95 accepts lowercase proper nouns such as "london". */
 const MAX_LEVEL = 80;
+export const MAX_COMMON_LEVEL = 50;
 const FILE_NAME_PATTERN = /^(\w+)-(words|abbreviations|upper)\.(\d+)$/;
 export const WORD_PATTERN = /^[a-z]{2,15}$/;
 

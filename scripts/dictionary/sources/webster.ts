@@ -15,13 +15,11 @@ const PARTS_OF_SPEECH_BY_LABEL: Record<string, PartOfSpeech> = {
 };
 const LABEL_PATTERN = /[ ,](n|v|a|adv|pron|prep|conj|interj)\./;
 /** An entry starts with a line of uppercase headwords that semicolons separate. */
-const ENTRY_SEPARATOR_PATTERN = /\n\n(?=[A-Z][A-Z;' -]*\n[^\n])/;
+const ENTRY_SEPARATOR_PATTERN = /\n\n(?=-?[A-Z][A-Z;'. -]*\n)/;
 const SENSE_PREFIX_PATTERN = /^(Defn:|\d+\.)\s*/;
 
 export type WebsterEntry = {
   partOfSpeech: PartOfSpeech;
-  /** Whether the headword is itself a plural, and so has no plural of its own. */
-  isPlural: boolean;
   /** The first sentence of each current sense. */
   sentences: string[];
   /** The word that the entry refers to in place of a definition. */
@@ -48,7 +46,6 @@ function parseEntry(body: string): WebsterEntry | undefined {
   const senses = listSenseParagraphs(paragraphs).filter((paragraph) => !isObsolete(paragraph));
   return {
     partOfSpeech: PARTS_OF_SPEECH_BY_LABEL[label],
-    isPlural: /\bn\. ?pl\./.test(grammar),
     sentences: senses.flatMap((paragraph) => extractSentence(paragraph) ?? []),
     crossReference: extractCrossReference(senses.at(0) ?? ""),
   };

@@ -10,14 +10,14 @@ const SENTENCE_END_PATTERN =
   /(?<!\b([A-Za-z]|esp|Esp|St|Dr|Mr|Mt|viz|sp|specif))\.(?=$|\s+[^a-z(]|\s+\([a-z]\)|[A-Z[-])/;
 /** The start of an example, a usage note, a label or a list of subsenses. */
 const TRAILER_PATTERN =
-  /\s*(--|\[|[;:,] as[,:]|; as\b|\([a-z]\)|; (see|also|called|so called)\b).*/;
+  /\s*(- ?-|[;,] ?-|\[|[;:,] as[,:]|; as\b|\([a-z]\)|; (see|also|called|so called)\b).*/;
 const CROSS_REFERENCE_PATTERN =
   /^(?:See|Same as|The same as|A (?:form|variant|corruption) of|An? |The )? ?([A-Za-z]+)\.(?: |$)/;
 const REFERENCE_WORDING_PATTERN =
-  /^(See|Same|The same|Alt|Cf|Hence|Also|Formerly|Originally|Specifically|Especially|Literally|Properly|Such|Fig)\b|\b(Illust|def|under [A-Z]\w+|see [A-Z]\w+|the (above|preceding|foregoing))\b|\b(so|thus) (\w+ed|made)\b/;
+  /^(See|Same|The same|Alt|Cf|Hence|Also|Formerly|Originally|Specifically|Especially|Literally|Properly|Such|Fig|By (confusion|extension))\b|\b(Illust|def|under [A-Z]\w+|see [A-Z]\w+|the (above|preceding|foregoing))\b|\b(so|thus) (\w+ed|made)\b/;
 /** The transcription omits Greek letters and symbols, which leaves some sentences incomplete. */
 const INCOMPLETE_PATTERN = /\b(a|an|the|or|and|as|esp|viz|[A-Za-z])$|\(\)| [,;]|-$|\.(?!,? )/;
-const PLAIN_SENTENCE_PATTERN = /^[A-Z][A-Za-z0-9 ,;.'()-]+$/;
+const PLAIN_SENTENCE_PATTERN = /^(?!.*\b[A-Z]{2}[a-z]{2})[A-Z][A-Za-z0-9 ,;.'()-]+$/;
 
 export function isObsolete(paragraph: string): boolean {
   // Text after " -- " and a capital describes phrases and derived words, not the headword.
@@ -35,6 +35,7 @@ export function extractCrossReference(paragraph: string): string | undefined {
 export function extractSentence(paragraph: string): string | undefined {
   const [firstSentence] = removeAccents(paragraph)
     .replaceAll("æ", "ae")
+    .replace(/(?<=[a-z]-) (?=[a-z])/g, "")
     .replace(LEADING_LABELS_PATTERN, "")
     // Most scientific names and formulas of 1913 have been superseded.
     .replace(/ \((?:esp\. |genus )?[A-Z][^()]*\)/g, "")
@@ -43,7 +44,7 @@ export function extractSentence(paragraph: string): string | undefined {
     .replace(TRAILER_PATTERN, "")
     .replace(/\besp\.,?/g, "especially")
     .replace(/\bspecif\.,?/g, "specifically")
-    .replace(/[\s;:,.]+$/, "");
+    .replace(/([\s;:,.]| especially| specifically| namely| hence)+$/, "");
   const text = dropTrailingClauses(definition);
   const isUsable =
     text.length <= MAX_SENTENCE_LENGTH &&

@@ -1,43 +1,28 @@
 import { appendToGroup, groupValues } from "../collections";
-import { isOffensive } from "../offensiveWording";
-import type { Sense } from "../sense";
-import { WORD_PATTERN } from "./scowl";
+import { isCoarse, isOffensive } from "../offensiveWording";
+import { PARTS_OF_SPEECH, type Sense } from "../sense";
 import { cleanGloss } from "./wordNetGloss";
+import { parseSynsets, type Synset } from "./wordNetSynsets";
 
-/** Indexed by the synset type in a sense key. Type 5 is a satellite adjective. */
-const SYNSET_TYPES = { 1: "noun", 2: "verb", 3: "adjective", 4: "adverb", 5: "adjective" } as const;
+/** Synset types 1 to 5 of a sense key. Type 5 is a satellite adjective. */
+const SYNSET_TYPES = ["noun", "verb", "adjective", "adverb", "adjective"] as const;
 const SENSE_INDEX_PATTERN = /^([a-z]+)%([1-5])\S+ (\d{8}) (\d+) (\d+)/gm;
-const INSTANCE_POINTER = " @i ";
-/** Pointers to the usage domains "ethnic slur" and "disparagement". */
-const SLUR_POINTER_PATTERN = / ;u (06731706|06730109) /;
-const OBSCENITY_POINTER = " ;u 07139048 ";
-const OBSCENE_GLOSS_PATTERN = /\b(obscene|vulgar|coarse|slang) (terms?|words?|slang|for)\b/;
+/** The usage domains "ethnic slur" and "disparagement". */
+const SLUR_DOMAIN_OFFSETS = ["06731706", "06730109"];
+const OBSCENITY_DOMAIN_OFFSET = "07139048";
 /** The lexicographer files noun.quantity and noun.substance, which hold units and elements. */
 const SYMBOL_LEXICOGRAPHER_FILES = ["23", "27"];
+/** Matches a product, such as raccoon fur, which ranks after the animal or tree. */
+const PRODUCT_PATTERN = /^([\w-]+ ){0,6}(fur|pelt|flesh|meat|wood) (of|from) /;
 
-export type WordNetFiles = Record<"noun" | "verb" | "adjective" | "adverb" | "senseIndex", string>;
+export type WordNetFiles = Record<(typeof SYNSET_TYPES)[number] | "senseIndex", string>;
 
 export type WordNetSense = Sense & {
   /** The number of occurrences in WordNet's tagged corpus. */
   frequency: number;
 };
 
-type IndexedSense = WordNetSense & { senseNumber: number; isObscene: boolean };
-
-type Synset = { lexicographerFile: string; lemmas: string[]; header: string; gloss: string };
-
-function parseSynsets(content: string): Map<string, Synset> {
-  const synsets = new Map<string, Synset>();
-  for (const [, header, gloss] of content.matchAll(/^(\d{8} .*? )\| (.*)$/gm)) {
-    const [offset, lexicographerFile, , lemmaCount, ...fields] = header.split(" ");
-    const lemmas = Array.from({ length: Number.parseInt(lemmaCount, 16) }, (_, index) =>
-      // An adjective can carry a position marker, as in "galore(ip)".
-      fields[2 * index].replace(/\(\w+\)$/, ""),
-    );
-    synsets.set(offset, { lexicographerFile, lemmas, header, gloss });
-  }
-  return synsets;
-}
+type IndexedSense = WordNetSense & { senseNumber: number; synset: Synset };
 
 function isSymbol(word: string, synset: Synset): boolean {
   return (
@@ -50,34 +35,41 @@ function isSymbol(word: string, synset: Synset): boolean {
 function isUsableSynset(word: string, synset: Synset): boolean {
   return (
     synset.lemmas.includes(word) &&
+    !synset.isInstance &&
     !isSymbol(word, synset) &&
-    !synset.header.includes(INSTANCE_POINTER) &&
-    !SLUR_POINTER_PATTERN.test(synset.header)
+    !synset.usageDomainOffsets.some((offset) => SLUR_DOMAIN_OFFSETS.includes(offset))
   );
+}
+
+function isCoarseSense({ meaning, synset }: IndexedSense): boolean {
+  return synset.usageDomainOffsets.includes(OBSCENITY_DOMAIN_OFFSET) || isCoarse(meaning);
+}
+
+function isMinorProduct({ meaning, frequency }: IndexedSense): boolean {
+  return frequency === 0 && PRODUCT_PATTERN.test(meaning);
 }
 
 export function sumFrequencies(senses: WordNetSense[]): number {
   return senses.reduce((sum, sense) => sum + sense.frequency, 0);
 }
 
-/** WordNet's order is arbitrary at frequency 0, and puts "the fur of the raccoon" first. */
-function isSecondarySense(word: string, sense: IndexedSense): boolean {
+function comparePartsOfSpeech(left: WordNetSense[], right: WordNetSense[]): number {
   return (
-    sense.partOfSpeech === "noun" &&
-    sense.frequency === 0 &&
-    sense.meaning.split(/\W+/).includes(word)
+    sumFrequencies(right) - sumFrequencies(left) ||
+    PARTS_OF_SPEECH.indexOf(left[0].partOfSpeech) - PARTS_OF_SPEECH.indexOf(right[0].partOfSpeech)
   );
 }
 
-function rankSenses(word: string, senses: IndexedSense[]): WordNetSense[] {
-  const politeSenses = senses.filter((sense) => !sense.isObscene);
-  const sortedSenses = (politeSenses.length > 0 ? politeSenses : senses).sort(
+/** Sorts `senses` by usefulness. Coarse senses remain only if the word has no other. */
+function rankSenses(senses: IndexedSense[]): WordNetSense[] {
+  const neutralSenses = senses.filter((sense) => !isCoarseSense(sense));
+  const sortedSenses = (neutralSenses.length > 0 ? neutralSenses : senses).sort(
     (left, right) =>
-      Number(isSecondarySense(word, left)) - Number(isSecondarySense(word, right)) ||
+      Number(isMinorProduct(left)) - Number(isMinorProduct(right)) ||
       left.senseNumber - right.senseNumber,
   );
   return groupValues(sortedSenses, (sense) => sense.partOfSpeech)
-    .sort((left, right) => sumFrequencies(right) - sumFrequencies(left))
+    .sort(comparePartsOfSpeech)
     .flat()
     .map(({ partOfSpeech, meaning, frequency }) => ({ partOfSpeech, meaning, frequency }));
 }
@@ -93,21 +85,22 @@ export function parseWordNet(files: WordNetFiles): Map<string, WordNetSense[]> {
   const sensesByWord = new Map<string, IndexedSense[]>();
   for (const match of files.senseIndex.matchAll(SENSE_INDEX_PATTERN)) {
     const [, word, synsetType, offset, senseNumber, frequency] = match;
-    const partOfSpeech = SYNSET_TYPES[Number(synsetType) as keyof typeof SYNSET_TYPES];
+    const partOfSpeech = SYNSET_TYPES[Number(synsetType) - 1];
     const synset = synsets[partOfSpeech].get(offset);
-    if (!synset || !WORD_PATTERN.test(word) || !isUsableSynset(word, synset)) {
+    if (!synset || !isUsableSynset(word, synset)) {
       continue;
     }
-    const meaning = cleanGloss(synset.gloss, partOfSpeech);
+    const hypernym = synsets[partOfSpeech].get(synset.hypernymOffset ?? "")?.lemmas[0];
+    const meaning = cleanGloss(synset.gloss, partOfSpeech, hypernym);
     if (meaning && !isOffensive(meaning)) {
       appendToGroup(sensesByWord, word, {
         partOfSpeech,
         meaning,
         frequency: Number(frequency),
         senseNumber: Number(senseNumber),
-        isObscene: synset.header.includes(OBSCENITY_POINTER) || OBSCENE_GLOSS_PATTERN.test(meaning),
+        synset,
       });
     }
   }
-  return new Map([...sensesByWord].map(([word, senses]) => [word, rankSenses(word, senses)]));
+  return new Map([...sensesByWord].map(([word, senses]) => [word, rankSenses(senses)]));
 }
