@@ -16,3 +16,14 @@ export type WordLookup = DictionaryEntry & {
   /** Up to 20 other words that start with `word`, in alphabetical order. */
   prefixMatches: string[];
 };
+
+export type EntryGroup = { letter: string; entries: DictionaryEntry[] };
+
+/** Returns one group for each uppercase first letter, in the order of `entries`. */
+export function groupByFirstLetter(entries: DictionaryEntry[]): EntryGroup[] {
+  const firstLetters = new Set(entries.map(({ word }) => word[0]));
+  return [...firstLetters].map((letter) => ({
+    letter: letter.toUpperCase(),
+    entries: entries.filter(({ word }) => word.startsWith(letter)),
+  }));
+}

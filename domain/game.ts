@@ -52,6 +52,10 @@ export function isValidPoints(points: number): boolean {
   return Number.isInteger(points) && Math.abs(points) <= MAX_ABSOLUTE_POINTS;
 }
 
+export function hasTimer(game: Game): boolean {
+  return game.status === "in_progress" && game.timerSeconds > 0;
+}
+
 export function createGame(setup: GameSetup, createId: () => string, timestamp: string): Game {
   return {
     id: createId(),

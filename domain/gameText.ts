@@ -1,8 +1,13 @@
 import { isLastTurnFilled } from "./entries";
 import { type Game, MAX_TURN_COUNT } from "./game";
-import { type GameSummary, getTurnCount } from "./gameSummary";
+import {
+  type GameSummary,
+  getAverageEntryPoints,
+  getTurnCount,
+  summarizeGame,
+} from "./gameSummary";
 import { joinNames } from "./names";
-import { formatCount, formatPoints } from "./numbers";
+import { formatAverage, formatCount, formatPoints } from "./numbers";
 import { getStandings, sortByRank, type Standing } from "./standings";
 
 type LeadVerbs = { single: string; shared: string };
@@ -49,6 +54,14 @@ export function describeActivePlayer(game: Game, isTimerExpired: boolean): strin
   return isTimerExpired ? `Time’s up for ${name}` : `${name} to play`;
 }
 
+/** Returns "Turn 7 · Ben to play" or "Finished · 11 turns". */
+export function describeGameStatus(game: Game, isTimerExpired: boolean): string {
+  const turnText = describeTurnCount(summarizeGame(game));
+  return game.status === "finished"
+    ? `Finished · ${turnText}`
+    : `${turnText} · ${describeActivePlayer(game, isTimerExpired)}`;
+}
+
 /** Returns "Ana 212, Ben 198", in seat order. */
 export function listTotals(summary: GameSummary): string {
   return getStandings(summary)
@@ -75,4 +88,19 @@ export function describePosition(summary: GameSummary, seat: number): string {
     return "Tied";
   }
   return summary.status === "finished" ? "Winner" : "Leads";
+}
+
+/** Returns "Best turn 86 (QUAKE) · Average 27.5". The word appears only if one was stored. */
+export function describeEntries(game: Game, seat: number): string {
+  const player = summarizeGame(game).players[seat];
+  const average = getAverageEntryPoints(player);
+  if (player.bestEntryPoints === null || average === null) {
+    return "No turns played";
+  }
+  const bestWord = game.entries.find(
+    (entry) => entry.seat === seat && entry.points === player.bestEntryPoints && entry.word,
+  )?.word;
+  const bestText = formatPoints(player.bestEntryPoints);
+  const wordText = bestWord ? ` (${bestWord.toUpperCase()})` : "";
+  return `Best turn ${bestText}${wordText} · Average ${formatAverage(average)}`;
 }

@@ -1,4 +1,4 @@
-import type { GameEnding } from "./game";
+import type { GameEnding, Player } from "./game";
 import { getTilePoints, removeAccents } from "./letters";
 import { getSum } from "./numbers";
 
@@ -60,4 +60,16 @@ export function getRackAdjustments({ finalRacks, rackRule }: GameEnding): number
   }
   // Subtraction yields 0 for a rack of blanks, where negation would yield -0.
   return rackPoints.map((points, seat) => (seat === outSeat ? rackPointsSum : 0 - points));
+}
+
+/** Explains to the user how `rackRule` applies to `finalRacks`. */
+export function describeEnding({ finalRacks, rackRule }: GameEnding, players: Player[]): string {
+  if (countEmptyRacks(finalRacks) === 0) {
+    return "Nobody went out, so each player loses their own tiles.";
+  }
+  const outSeat = getOutSeat(finalRacks);
+  const outName = outSeat === null ? "Whoever went out" : players[outSeat].name;
+  return rackRule === "home"
+    ? `Each player loses their own tiles. ${outName} gains them all.`
+    : `${outName} gains twice the tiles left. Nobody loses any.`;
 }

@@ -76,7 +76,7 @@ export function renderPrintHtml(table: ScoreTable): string {
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width,initial-scale=1">
 <title>${escapeHtml(table.title)}</title>
-<style>@page{margin:36pt}body{margin:0 1px;-webkit-text-size-adjust:none}</style>
+<style>@page{margin:0}body{margin:0;padding:44px 48px 0;-webkit-text-size-adjust:none}</style>
 </head>
 <body>${renderTable(printedTable, cellStyle)}</body>
 </html>`;

@@ -11,18 +11,19 @@ export function formatMailSubject({ title, date }: ScoreTable): string {
   return `${title} — scores, ${date}`;
 }
 
+/** Returns "Turn 3: Ana 24, Ben –", where the dash marks an empty cell. */
+export function renderRowText({ headerRow }: ScoreTable, { label, cells }: ScoreTableRow): string {
+  const seatTexts = cells.map((cell, seat) => `${headerRow.cells[seat]} ${cell || "–"}`);
+  const isTurnRow = /^\d+$/.test(label);
+  return `${isTurnRow ? `Turn ${label}` : label}: ${seatTexts.join(", ")}`;
+}
+
 /** Renders `table` as one line for each row, which stays readable in a proportional font. */
 export function renderScoreTableText(table: ScoreTable): string {
-  function renderRow({ label, cells }: ScoreTableRow): string {
-    const seatTexts = cells.map((cell, seat) => `${table.headerRow.cells[seat]} ${cell || "–"}`);
-    const isTurnRow = /^\d+$/.test(label);
-    return `${isTurnRow ? `Turn ${label}` : label}: ${seatTexts.join(", ")}`;
-  }
-
   const paragraphs = [
     `${table.title}\n${table.date} · ${table.outcome}`,
-    table.bodyRows.map(renderRow).join("\n"),
-    renderRow(table.totalRow),
+    table.bodyRows.map((row) => renderRowText(table, row)).join("\n"),
+    renderRowText(table, table.totalRow),
   ];
   return paragraphs.filter((paragraph) => paragraph !== "").join("\n\n");
 }

@@ -53,3 +53,8 @@ export function parseWordList(text: string): { words: string[]; errorMessage: st
   }
   return { words, errorMessage: error ? WORD_ERROR_MESSAGES[error] : null };
 }
+
+/** Returns the distinct `words` in uppercase: "QUAKE, HE". */
+export function listWords(words: string[]): string {
+  return [...new Set(words)].join(", ").toUpperCase();
+}

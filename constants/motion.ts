@@ -1,0 +1,2 @@
+export const SHORT_ANIMATION_MS = 150;
+export const LONG_ANIMATION_MS = 250;

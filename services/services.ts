@@ -1,0 +1,31 @@
+import type { ThemePreference } from "../domain/settings";
+import type { DictionaryStore } from "../storage/dictionaryStore";
+import type { Stores } from "../storage/stores";
+import type { ShareServices } from "./shareServices";
+
+export type HapticKind = "keyPress" | "confirmation" | "expiry";
+
+export type Confirmation = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive: boolean;
+};
+
+/** Every effect outside the JavaScript runtime. An entry point or a test supplies all of them. */
+export type Services = ShareServices & {
+  openStores: () => Promise<Stores>;
+  openDictionaryStore: () => Promise<DictionaryStore>;
+  createId: () => string;
+  playChime: () => Promise<void>;
+  stopChime: () => void;
+  triggerHaptic: (kind: HapticKind) => Promise<void>;
+  setKeepAwake: (isEnabled: boolean) => Promise<void>;
+  /** Resolves to false when the user cancels or dismisses the dialog. */
+  confirmAction: (confirmation: Confirmation) => Promise<boolean>;
+  announceText: (text: string) => void;
+  /** Makes native views, such as the keyboard and dialogs, follow `theme`. */
+  setColorScheme: (theme: ThemePreference) => void;
+  setRootBackgroundColor: (color: string) => Promise<void>;
+  hideSplashScreen: () => void;
+};
