@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import {
+  type DictionaryEntry,
+  type EntryGroup,
+  groupByFirstLetter,
+} from "../../domain/dictionaryEntry";
+import { useDictionaryQuery } from "../../hooks/useDictionaryQuery";
+import type { DictionaryStore } from "../../storage/dictionaryStore";
+import { CardList } from "../card/CardList";
+import { RowGroup } from "../card/RowGroup";
+import { Section } from "../card/Section";
+import { WordTiles } from "../letter-tile/WordTiles";
+import { rowStyles } from "../list-row/rowStyles";
+import { DictionaryStatus } from "./DictionaryStatus";
+import { SenseList } from "./SenseList";
+
+async function loadGroups(store: DictionaryStore): Promise<EntryGroup[]> {
+  return groupByFirstLetter(await store.listTwoLetterWords());
+}
+
+export function TwoLetterWords(): ReactNode {
+  const result = useDictionaryQuery(loadGroups);
+  if (result.status !== "ready") {
+    return <DictionaryStatus result={result} />;
+  }
+  return (
+    <CardList items={result.value} getKey={(group) => group.letter} renderCard={renderGroup} />
+  );
+}
+
+function renderGroup({ letter, entries }: EntryGroup): ReactNode {
+  return (
+    <Section title={letter}>
+      <RowGroup>{entries.map(renderEntry)}</RowGroup>
+    </Section>
+  );
+}
+
+function renderEntry({ word, senses }: DictionaryEntry): ReactNode {
+  const senseTexts = senses.map(({ partOfSpeech, text }) => `${partOfSpeech}: ${text}`);
+  return (
+    <View
+      key={word}
+      accessible
+      aria-label={`${word.toUpperCase()}, ${senseTexts.join(" ")}`}
+      style={rowStyles.row}
+    >
+      <WordTiles word={word} maxTileSize={32} />
+      <View style={rowStyles.label}>
+        <SenseList senses={senses} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { GAP } from "../../constants/spacing";
+import type { Statistic } from "../../domain/playerStatisticsText";
+import { useWindowLayout } from "../../hooks/useWindowLayout";
+import { AppText } from "../text/AppText";
+
+export function StatisticGrid({ statistics }: { statistics: Statistic[] }): ReactNode {
+  const { hasLargeText } = useWindowLayout();
+  return (
+    <View style={styles.grid}>
+      {statistics.map(({ label, value }) => (
+        <View key={label} style={[styles.statistic, !hasLargeText && styles.equalWidth]}>
+          <AppText variant="title">{value}</AppText>
+          <AppText variant="caption" color="textMuted">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", columnGap: 4, rowGap: GAP },
+  statistic: { flexGrow: 1 },
+  equalWidth: { flexBasis: 0 },
+});

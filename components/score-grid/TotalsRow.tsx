@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SMALL_GAP } from "../../constants/spacing";
+import { useColors } from "../../contexts/ThemeContext";
+import type { GameSummary } from "../../domain/gameSummary";
+import { describePosition, describeTotal } from "../../domain/gameText";
+import { getStandings } from "../../domain/standings";
+import { useWindowLayout } from "../../hooks/useWindowLayout";
+import { Icon } from "../icon/Icon";
+import { AnimatedTotal } from "../text/AnimatedTotal";
+import { FixedText } from "../text/FixedText";
+import { gridStyles } from "./gridStyles";
+
+type TotalsRowProps = { summary: GameSummary; cellWidth: number };
+
+export function TotalsRow({ summary, cellWidth }: TotalsRowProps): ReactNode {
+  const colors = useColors();
+  const { isShort } = useWindowLayout();
+  return (
+    <View
+      style={[
+        gridStyles.row,
+        styles.row,
+        isShort && styles.shortRow,
+        { borderColor: colors.textPrimary },
+      ]}
+    >
+      <View aria-hidden style={gridStyles.labelColumn}>
+        <FixedText variant="footnote" color="textMuted">
+          Total
+        </FixedText>
+      </View>
+      {getStandings(summary).map((standing) => {
+        const position = describePosition(summary, standing.seat);
+        const nameParts = [describeTotal(standing), position.toLowerCase()];
+        return (
+          <View
+            key={standing.seat}
+            accessible
+            aria-label={nameParts.filter(Boolean).join(", ")}
+            style={gridStyles.seatColumn}
+          >
+            <AnimatedTotal
+              standing={standing}
+              availableWidth={cellWidth - SMALL_GAP}
+              maxFontSize={isShort ? 24 : 30}
+            />
+            {position !== "" && (
+              <View style={styles.position}>
+                {standing.isLeader && <Icon name="crown" color={colors.textMuted} size={14} />}
+                <FixedText variant="footnote" color="textMuted" numberOfLines={2} isCentered>
+                  {position}
+                </FixedText>
+              </View>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 72, paddingVertical: SMALL_GAP, borderTopWidth: 2 },
+  shortRow: { minHeight: 56, paddingVertical: 4 },
+  position: { flexDirection: "row", alignItems: "center", gap: 2, maxWidth: "100%" },
+});

@@ -1,0 +1,20 @@
+import { useIsFocused } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { LONG_ANIMATION_MS } from "../../constants/motion";
+import { useDelayedFlag } from "../../hooks/useDelayedFlag";
+
+/**
+ * Ignores touches until the screen's transition has ended. Back buttons and main buttons have the
+ * same position on every screen, so a double press would otherwise act on two screens.
+ */
+export function TransitionGuard({ children }: { children: ReactNode }): ReactNode {
+  const isInteractive = useDelayedFlag(useIsFocused(), LONG_ANIMATION_MS);
+  return <View style={isInteractive ? styles.interactive : styles.inert}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  interactive: { pointerEvents: "auto" },
+  inert: { pointerEvents: "none" },
+});
