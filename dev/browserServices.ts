@@ -1,0 +1,29 @@
+import { deviceServices } from "../services/deviceServices";
+import type { Services } from "../services/services";
+import { installPreviewControls, recordServiceCall } from "./previewControls";
+import { openPreviewStores } from "./previewStores";
+import { shareStubs } from "./shareStubs";
+
+/** Returns real SQLite, and a stub for each service that a browser lacks. */
+export function createBrowserServices(): Services {
+  installPreviewControls();
+  const sampleGameCount = Number(new URLSearchParams(location.search).get("sampleGames"));
+
+  return {
+    ...deviceServices,
+    ...shareStubs,
+    openStores: () => openPreviewStores(sampleGameCount),
+    playChime: () => {
+      recordServiceCall("playChime");
+      return deviceServices.playChime();
+    },
+    triggerHaptic: async (kind) => recordServiceCall("triggerHaptic", kind),
+    setKeepAwake: async (isEnabled) => recordServiceCall("setKeepAwake", isEnabled),
+    announceText: (text) => recordServiceCall("announceText", text),
+    setColorScheme: (theme) => recordServiceCall("setColorScheme", theme),
+    confirmAction: async (confirmation) => {
+      recordServiceCall("confirmAction", confirmation);
+      return window.confirm(`${confirmation.title}\n\n${confirmation.message}`);
+    },
+  };
+}
