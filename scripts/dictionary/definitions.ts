@@ -13,8 +13,10 @@ function groupByPartOfSpeech(senses: Sense[]): Sense[][] {
   return groupValues(senses, (sense) => sense.partOfSpeech);
 }
 
-function isInflectedSense({ link }: Sense): boolean {
-  return link !== undefined && link.relation !== "Variant";
+/** Excludes senses that are already inflected, and modal verbs, which have no infinitive. */
+function canInflect({ partOfSpeech, meaning, link }: Sense): boolean {
+  const isBaseForm = link === undefined || link.relation === "Variant";
+  return isBaseForm && (partOfSpeech !== "verb" || meaning.startsWith("to "));
 }
 
 /** Returns up to three senses for each key of `wordLevels`. */
@@ -37,7 +39,7 @@ export function defineWords(
   function getLinkedSenses(inflection: Inflection, tier: keyof Lemma): Sense[] {
     const { relation, baseWord, partOfSpeech } = inflection;
     return getLemma(baseWord)
-      [tier].filter((sense) => sense.partOfSpeech === partOfSpeech && !isInflectedSense(sense))
+      [tier].filter((sense) => sense.partOfSpeech === partOfSpeech && canInflect(sense))
       .map(({ meaning }) => ({ partOfSpeech, meaning, link: { relation, baseWord } }));
   }
 

@@ -6,7 +6,7 @@ const SPELLING_RULES: [RegExp, string][] = [
   [/(?<=..[iy])s(?=e|ing|a[bnt])/g, "z"],
   [/(?<=..)our/g, "or"],
   [/(?<=..[bghtv])re(?!e)/g, "er"],
-  [/[ao]e(?!ro)(?=..)/g, "e"],
+  [/[ao]e(?!ro)(?=..|a)/g, "e"],
   [/(?<=..)ll(?=[aeio])/g, "l"],
   [/(?<=[aio])l(?=$|ment|ful)/g, "ll"],
   [/ence/g, "ense"],

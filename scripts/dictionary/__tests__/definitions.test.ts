@@ -131,6 +131,13 @@ describe("inflections", () => {
     ]);
   });
 
+  it("does not inflect the modal sense of a verb", () => {
+    const supplement = "can\tverb\tUsed to express ability.\ncan\tverb\tTo preserve.";
+    expect(defineWord("canned", { words: "can canned", supplement })).toEqual([
+      "Past tense of can: to preserve",
+    ]);
+  });
+
   it("chooses the more frequent of two base words", () => {
     const wordNet = {
       sing: [buildWordNetSense("verb", "to make music", 80)],

@@ -17,6 +17,8 @@ const REFERENCE_WORDING_PATTERN =
   /^(See|Same|The same|Alt|Cf|Hence|Also|Formerly|Originally|Specifically|Especially|Literally|Properly|Such|Fig|By (confusion|extension))\b|\b(Illust|def|under [A-Z]\w+|see [A-Z]\w+|the (above|preceding|foregoing))\b|\b(so|thus) (\w+ed|made)\b/;
 /** The transcription omits Greek letters and symbols, which leaves some sentences incomplete. */
 const INCOMPLETE_PATTERN = /\b(a|an|the|or|and|as|esp|viz|[A-Za-z])$|\(\)| [,;]|-$|\.(?!,? )/;
+/** A usage note that marks the sense as an insult. */
+const CONTEMPT_NOTE_PATTERN = /--.*\b(contempt(uously)?|derision|reproach|opprobri\w+)\b/;
 const PLAIN_SENTENCE_PATTERN = /^(?!.*\b[A-Z]{2}[a-z]{2})[A-Z][A-Za-z0-9 ,;.'()-]+$/;
 
 export function isObsolete(paragraph: string): boolean {
@@ -52,9 +54,7 @@ export function extractSentence(paragraph: string): string | undefined {
     hasBalancedParentheses(text) &&
     !REFERENCE_WORDING_PATTERN.test(text) &&
     !INCOMPLETE_PATTERN.test(text) &&
-    !/\b(contempt(uously)?|derision|reproach|opprobri\w+)\b/.test(
-      firstSentence.slice(definition.length),
-    ) &&
+    !CONTEMPT_NOTE_PATTERN.test(firstSentence) &&
     !isOffensive(firstSentence) &&
     !hasDatedWording(text);
   return isUsable ? `${text}.` : undefined;
