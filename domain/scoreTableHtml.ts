@@ -2,19 +2,20 @@ import type { ScoreTable, ScoreTableRow } from "./scoreTable";
 
 // Every style is inline, because mail clients discard style sheets.
 const CONTAINER_STYLE =
-  "font-family:Charter,'Noto Serif','Times New Roman',serif;color:#000;background:#fff";
+  "font-family:Charter,'Noto Serif','Times New Roman',serif;color:#000;background:#fff;" +
+  "overflow-wrap:anywhere";
 const TABLE_STYLE =
   "width:100%;table-layout:fixed;border-collapse:collapse;font-variant-numeric:tabular-nums";
 const HEADER_CELL_STYLE =
   "padding:4px 6px;font-size:13px;line-height:15px;font-weight:bold;vertical-align:bottom;" +
-  "overflow-wrap:anywhere;border-bottom:2px solid #000";
+  "border-bottom:2px solid #000";
 const TOTAL_CELL_STYLE =
   "height:28px;padding:0 6px;font-size:17px;font-weight:bold;" +
   "border-top:2px solid #000;border-bottom:1px solid #000";
 const MAIL_CELL_STYLE = "padding:5px 6px;font-size:14px;border-bottom:1px solid #ddd";
 
 /** The height left for the rows on the smallest supported page: US Letter, printed from iOS. */
-const PRINT_BODY_HEIGHT_PX = 720;
+const PRINT_BODY_HEIGHT_PX = 760;
 const MAX_PRINT_ROW_HEIGHT_PX = 30;
 
 function escapeHtml(text: string): string {
@@ -61,7 +62,10 @@ function getPrintedTable(table: ScoreTable): ScoreTable {
   return { ...table, outcome: "", bodyRows, totalRow };
 }
 
-/** Returns an HTML document that fits one A4 or US Letter page. */
+/**
+ * Returns an HTML document that fits one A4 or US Letter page. Its margins are body padding, because
+ * only recent iOS versions apply `@page` margins.
+ */
 export function renderPrintHtml(table: ScoreTable): string {
   const printedTable = getPrintedTable(table);
   const rowHeight = Math.min(
