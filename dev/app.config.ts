@@ -7,7 +7,7 @@ const { name, slug, version, scheme, orientation, userInterfaceStyle, ios } = ge
   { skipPlugins: true },
 ).exp;
 
-/** Icons and plugins are omitted: they apply only to native builds, which use the root config. */
+/** App icons and plugins are omitted: native builds take them from the root config. */
 const config: ExpoConfig = {
   name,
   slug,
@@ -17,7 +17,7 @@ const config: ExpoConfig = {
   userInterfaceStyle,
   ios,
   platforms: ["ios", "android", "web"],
-  web: { output: "single" },
+  web: { output: "single", favicon: path.join(__dirname, "../assets/images/icon.png") },
 };
 
 export default config;

@@ -7,12 +7,16 @@ import { shareStubs } from "./shareStubs";
 /** Returns real SQLite, and a stub for each service that a browser lacks. */
 export function createBrowserServices(): Services {
   installPreviewControls();
-  const sampleGameCount = Number(new URLSearchParams(location.search).get("sampleGames"));
+  const query = new URLSearchParams(location.search);
+  const initialGames = {
+    sampleGameCount: Number(query.get("sampleGames")),
+    includesEdgeCases: query.has("edgeCaseGames"),
+  };
 
   return {
     ...deviceServices,
     ...shareStubs,
-    openStores: () => openPreviewStores(sampleGameCount),
+    openStores: () => openPreviewStores(initialGames),
     playChime: () => {
       recordServiceCall("playChime");
       return deviceServices.playChime();

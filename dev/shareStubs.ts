@@ -2,13 +2,20 @@ import type { ShareServices } from "../services/shareServices";
 import { recordServiceCall } from "./previewControls";
 import { showStubDialog } from "./stubDialog";
 
+function presentDialog(title: string, text: string, html?: string): void {
+  if (previewControls.isShareFailing) {
+    throw new Error("previewControls.isShareFailing is true");
+  }
+  showStubDialog(title, text, html);
+}
+
 export const shareStubs: ShareServices = {
   composeSms: async (text) => {
     recordServiceCall("composeSms", text);
     if (!previewControls.isSmsAvailable) {
       return "unavailable";
     }
-    showStubDialog("Message composer", text);
+    presentDialog("Message composer", text);
     return "presented";
   },
   composeMail: async (content) => {
@@ -16,19 +23,19 @@ export const shareStubs: ShareServices = {
     if (!previewControls.isMailAvailable) {
       return "unavailable";
     }
-    showStubDialog("Mail composer", content.subject, content.htmlBody);
+    presentDialog("Mail composer", content.subject, content.htmlBody);
     return "presented";
   },
   printHtml: async (html) => {
     recordServiceCall("printHtml", html);
-    showStubDialog("Print dialog", "", html);
+    presentDialog("Print dialog", "", html);
   },
   shareText: async (text) => {
     recordServiceCall("shareText", text);
-    showStubDialog("Share sheet", text);
+    presentDialog("Share sheet", text);
   },
   sharePdf: async (html) => {
     recordServiceCall("sharePdf", html);
-    showStubDialog("Share sheet", "A PDF file of this page:", html);
+    presentDialog("Share sheet", "A PDF file of this page:", html);
   },
 };
