@@ -2,7 +2,7 @@ import type { WordEntry } from "./entries";
 
 type CoverageTarget = { name: string; minPercent: number; includes: (entry: WordEntry) => boolean };
 
-export type Coverage = {
+type Coverage = {
   name: string;
   wordCount: number;
   definedCount: number;

@@ -21,7 +21,7 @@ export function readNotices(): Notice[] {
   return [
     {
       name: "SCOWL",
-      use: "The list of valid words comes from SCOWL, which includes ENABLE and the UK Advanced Cryptics Dictionary.",
+      use: "The list of valid words is a modified version of SCOWL, which includes ENABLE and the UK Advanced Cryptics Dictionary.",
       notice: readPackageFile("@neopass/wordlist/scowl/Copyright", "latin1"),
     },
     {

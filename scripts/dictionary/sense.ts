@@ -15,7 +15,7 @@ export const PARTS_OF_SPEECH = [
   "article",
 ] as const;
 
-export const RELATIONS = [
+const RELATIONS = [
   "Plural",
   "Past tense",
   "Past participle",

@@ -7,9 +7,9 @@ import { WORD_PATTERN } from "./sources/scowl";
 
 const SENTENCE_PATTERN = /^[A-Z0-9(]\S*( \S+)*\.$/;
 
-export type SupplementFile = { name: string; content: string };
+type SupplementFile = { name: string; content: string };
 
-export type SupplementSense = { partOfSpeech: PartOfSpeech; sentence: string };
+type SupplementSense = { partOfSpeech: PartOfSpeech; sentence: string };
 
 /** The project's own corrections to the sources. */
 export type Supplement = {

@@ -4,7 +4,7 @@ export const MAX_COMMON_LEVEL = 50;
 const FILE_NAME_PATTERN = /^(\w+)-(words|abbreviations|upper)\.(\d+)$/;
 export const WORD_PATTERN = /^[a-z]{2,15}$/;
 
-export type ScowlFile = { name: string; content: string };
+type ScowlFile = { name: string; content: string };
 
 export type Scowl = {
   /** The lowest level of each word. A lower level indicates a more common word. */

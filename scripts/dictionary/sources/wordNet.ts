@@ -15,7 +15,7 @@ const SYMBOL_LEXICOGRAPHER_FILES = ["23", "27"];
 /** Matches a product, such as raccoon fur, which ranks after the animal or tree. */
 const PRODUCT_PATTERN = /^([\w-]+ ){0,6}(fur|pelt|flesh|meat|wood) (of|from) /;
 
-export type WordNetFiles = Record<(typeof SYNSET_TYPES)[number] | "senseIndex", string>;
+type WordNetFiles = Record<(typeof SYNSET_TYPES)[number] | "senseIndex", string>;
 
 export type WordNetSense = Sense & {
   /** The number of occurrences in WordNet's tagged corpus. */
