@@ -1,5 +1,6 @@
 import { deviceServices } from "../services/deviceServices";
 import type { Services } from "../services/services";
+import { chimeStubs } from "./chimeStubs";
 import { installPreviewControls, recordServiceCall } from "./previewControls";
 import { openPreviewStores } from "./previewStores";
 import { shareStubs } from "./shareStubs";
@@ -15,12 +16,9 @@ export function createBrowserServices(): Services {
 
   return {
     ...deviceServices,
+    ...chimeStubs,
     ...shareStubs,
     openStores: () => openPreviewStores(initialGames),
-    playChime: () => {
-      recordServiceCall("playChime");
-      return deviceServices.playChime();
-    },
     triggerHaptic: async (kind) => recordServiceCall("triggerHaptic", kind),
     setKeepAwake: async (isEnabled) => recordServiceCall("setKeepAwake", isEnabled),
     announceText: (text) => recordServiceCall("announceText", text),
