@@ -28,11 +28,12 @@ function listProperNouns({ capitalizedWords, wordLevels }: Scowl): Set<string> {
 
 /** A spelling rule can lead to an unrelated word, so WordNet must agree where it knows both. */
 function canReplaceLemma(ownLemma: Lemma, usLemma: Lemma): boolean {
-  const usMeanings = [...usLemma.modernSenses, ...usLemma.fallbackSenses].map(
-    (sense) => sense.meaning,
+  // WordNet's first sense is a fallback sense if the supplement defines the US spelling.
+  const usMeanings = [usLemma.modernSenses, usLemma.fallbackSenses].flatMap(
+    (senses) => senses.at(0)?.meaning ?? [],
   );
   return ownLemma.modernSenses.length > 0
-    ? ownLemma.modernSenses.some((sense) => sense.meaning === usMeanings[0])
+    ? ownLemma.modernSenses.some((sense) => usMeanings.includes(sense.meaning))
     : usMeanings.length > 0;
 }
 

@@ -17,15 +17,20 @@ export type Supplement = {
   exclusions: Set<string>;
   vulgarWords: Set<string>;
   definitions: Map<string, SupplementSense[]>;
+  /** The replacement for each faulty phrase in the sources' definitions. */
+  corrections: Map<string, string>;
 };
 
 type Line = { fileName: string; location: string; word: string; fields: string[] };
 
+function splitLines(content: string): string[] {
+  return content === "" ? [] : content.replace(/\r?\n$/, "").split(/\r?\n/);
+}
+
 /** Splits a file into lines of tab-separated fields, which must be sorted by their first field. */
 function parseLines({ name, content }: SupplementFile): Line[] {
-  const texts = content === "" ? [] : content.replace(/\r?\n$/, "").split(/\r?\n/);
   let previousWord = "";
-  return texts.map((text, index) => {
+  return splitLines(content).map((text, index) => {
     const location = `${name}:${index + 1}`;
     const [word, ...fields] = text.split("\t");
     if (!WORD_PATTERN.test(word)) {
@@ -90,13 +95,37 @@ export function parseDefinitionFiles(files: SupplementFile[]): Map<string, Suppl
   return new Map([...linesByWord].map(([word, lines]) => [word, lines.map(parseSense)]));
 }
 
+export function parseCorrectionFile({ name, content }: SupplementFile): Map<string, string> {
+  const corrections = new Map<string, string>();
+  let previousPhrase = "";
+  for (const [index, text] of splitLines(content).entries()) {
+    const location = `${name}:${index + 1}`;
+    const fields = text.split("\t");
+    if (fields.length !== 2) {
+      throw new Error(`${location}: expected 2 fields, received ${fields.length}`);
+    }
+    const [phrase, replacement] = fields;
+    if (corrections.has(phrase)) {
+      throw new Error(`${location}: "${phrase}" duplicates an earlier line`);
+    }
+    if (phrase < previousPhrase) {
+      throw new Error(`${location}: "${phrase}" must be sorted before "${previousPhrase}"`);
+    }
+    corrections.set(phrase, replacement);
+    previousPhrase = phrase;
+  }
+  return corrections;
+}
+
 export function readSupplement(directory: string): Supplement {
   const fileNames = readdirSync(directory, { encoding: "utf8", recursive: true }).sort();
 
+  function readFile(name: string): SupplementFile {
+    return { name, content: readFileSync(path.join(directory, name), "utf8") };
+  }
+
   function readFiles(namePattern: RegExp): SupplementFile[] {
-    return fileNames
-      .filter((name) => namePattern.test(name))
-      .map((name) => ({ name, content: readFileSync(path.join(directory, name), "utf8") }));
+    return fileNames.filter((name) => namePattern.test(name)).map(readFile);
   }
 
   return {
@@ -104,5 +133,6 @@ export function readSupplement(directory: string): Supplement {
     exclusions: parseWordFiles(readFiles(/^exclusions.+\.txt$/)),
     vulgarWords: parseWordFiles(readFiles(/^vulgar\.txt$/)),
     definitions: parseDefinitionFiles(readFiles(/^definitions.+\.tsv$/)),
+    corrections: parseCorrectionFile(readFile("corrections.tsv")),
   };
 }

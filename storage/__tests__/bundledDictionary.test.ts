@@ -31,6 +31,34 @@ describe("verdicts", () => {
       expect((await store.lookUpWord(word)).isValid).toBe(false);
     },
   );
+
+  it.each([
+    ["hampster", "a misspelling"],
+    ["canteloupe", "a misspelling"],
+    ["quizes", "a malformed inflection"],
+    ["acquited", "a malformed inflection"],
+    ["colourectal", "a false British spelling"],
+    ["afterall", "a phrase"],
+    ["wellknown", "a hyphenated compound"],
+    ["bonjour", "a foreign word"],
+    ["mohicans", "a name"],
+  ])("rejects %s, which is %s", async (word) => {
+    expect((await store.lookUpWord(word)).isValid).toBe(false);
+  });
+
+  it.each(["stoped", "dieing", "belive", "calender", "miniscule"])(
+    "accepts %s, which resembles a misspelling",
+    async (word) => {
+      expect((await store.lookUpWord(word)).isValid).toBe(true);
+    },
+  );
+
+  it.each(["quizzes", "acquitted", "podcasted", "laybys", "yappiest"])(
+    "accepts the inflection %s",
+    async (word) => {
+      expect((await store.lookUpWord(word)).isValid).toBe(true);
+    },
+  );
 });
 
 describe("definitions", () => {
@@ -44,7 +72,12 @@ describe("definitions", () => {
     ["za", /^Pizza/],
     ["ew", /^Used to express disgust/],
     ["raccoon", /^.* mammal/],
-    ["fished", /Past tense of fish: to catch/],
+    ["fished", /^Past tense of fish: to catch/],
+    ["whale", /^A very large sea mammal/],
+    ["skunks", /^Plural of skunk: a black-and-white mammal/],
+    ["flavour", /^Variant of flavor: the distinctive taste/],
+    ["gentoo", /^A penguin/],
+    ["admiralship", /position of an admiral/],
   ])("defines %s as %s", async (word, expected) => {
     expect(await getDefinition(word)).toMatch(expected);
   });
@@ -54,6 +87,8 @@ describe("definitions", () => {
     ["seed", "of see:"],
     ["species", "of specie:"],
     ["frog", "French"],
+    ["savage", "uncivilized"],
+    ["tetravalent", "haveing"],
   ])("does not define %s with %s", async (word, text) => {
     expect(await getDefinition(word)).not.toContain(text);
   });

@@ -8,6 +8,7 @@ export function buildSupplement(overrides: Partial<Supplement> = {}): Supplement
     exclusions: new Set(),
     vulgarWords: new Set(),
     definitions: new Map(),
+    corrections: new Map(),
     ...overrides,
   };
 }

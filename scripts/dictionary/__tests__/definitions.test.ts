@@ -169,6 +169,18 @@ describe("variants", () => {
     ).toEqual(["Variant of colorize: to tint"]);
   });
 
+  it("gives a British spelling in WordNet the supplement's meaning of the US spelling", () => {
+    const senses = [buildWordNetSense("noun", "an atmosphere")];
+    expect(
+      defineWord("flavour", {
+        words: "flavor",
+        britishWords: "flavour",
+        wordNet: { flavor: senses, flavour: senses },
+        supplement: "flavor\tnoun\tA taste.",
+      }),
+    ).toEqual(["Variant of flavor: a taste"]);
+  });
+
   it("links a British inflection to the British base word", () => {
     expect(
       defineWord("colourised", {

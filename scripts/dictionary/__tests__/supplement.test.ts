@@ -1,5 +1,10 @@
 import { SUPPLEMENT_DIRECTORY } from "../paths";
-import { parseDefinitionFiles, parseWordFiles, readSupplement } from "../supplement";
+import {
+  parseCorrectionFile,
+  parseDefinitionFiles,
+  parseWordFiles,
+  readSupplement,
+} from "../supplement";
 
 describe("parseWordFiles", () => {
   it("merges the words of every file", () => {
@@ -50,6 +55,21 @@ describe("parseDefinitionFiles", () => {
       { name: "b.tsv", content: "ax\tverb\tTo chop." },
     ];
     expect(() => parseDefinitionFiles(files)).toThrow('b.tsv:1: "ax" duplicates a.tsv:1');
+  });
+});
+
+describe("parseCorrectionFile", () => {
+  it("maps each phrase to its replacement", () => {
+    const corrections = parseCorrectionFile({ name: "a.tsv", content: "an bill\ta bill\n" });
+    expect([...corrections]).toEqual([["an bill", "a bill"]]);
+  });
+
+  it.each([
+    ["a missing replacement", "by by", "a.tsv:1: expected 2 fields, received 1"],
+    ["an unsorted line", "to to\tto\nby by\tby", 'a.tsv:2: "by by" must be sorted before "to to"'],
+    ["a duplicate", "by by\tby\nby by\tby", 'a.tsv:2: "by by" duplicates an earlier line'],
+  ])("reports the location of %s", (_, content, expected) => {
+    expect(() => parseCorrectionFile({ name: "a.tsv", content })).toThrow(expected);
   });
 });
 
