@@ -18,6 +18,7 @@ import { useEntryActions } from "../../hooks/useEntryActions";
 import { useHaptics } from "../../hooks/useHaptics";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { ButtonPair } from "../button/ButtonPair";
+import { TransitionGuard } from "../screen/TransitionGuard";
 import { ScrollColumn } from "../scroll-column/ScrollColumn";
 import { type Segment, SegmentedControl } from "../segmented-control/SegmentedControl";
 import { WordCalculator } from "../word-calculator/WordCalculator";
@@ -102,10 +103,12 @@ export function EntrySheet({ cell, lastMode, onModeChange }: EntrySheetProps): R
             {modeControl}
           </ScrollColumn>
         )}
-        <ButtonPair
-          secondary={{ label: "Clear", onPress: clearDraft }}
-          primary={{ label: "Done", onPress: submitDraft }}
-        />
+        <TransitionGuard>
+          <ButtonPair
+            secondary={{ label: "Clear", onPress: clearDraft }}
+            primary={{ label: "Done", onPress: submitDraft }}
+          />
+        </TransitionGuard>
       </View>
     </View>
   );

@@ -15,6 +15,7 @@ import { SheetTitle } from "../bottom-sheet/SheetTitle";
 import { Button } from "../button/Button";
 import { RowGroup } from "../card/RowGroup";
 import type { TextFieldHandle } from "../form/TextField";
+import { TransitionGuard } from "../screen/TransitionGuard";
 import { ScrollColumn } from "../scroll-column/ScrollColumn";
 import { type Segment, SegmentedControl } from "../segmented-control/SegmentedControl";
 import { AppText } from "../text/AppText";
@@ -94,7 +95,9 @@ export function FinishSheet(): ReactNode {
       {hasSubmitted && !isValidRackSet(finalRacks) && (
         <ErrorText isCentered>Only one player can go out. Fill in the other racks.</ErrorText>
       )}
-      <Button label="Finish game" onPress={submitEnding} />
+      <TransitionGuard>
+        <Button label="Finish game" onPress={submitEnding} />
+      </TransitionGuard>
     </>
   );
 }

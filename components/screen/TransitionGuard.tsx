@@ -6,8 +6,8 @@ import { LONG_ANIMATION_MS } from "../../constants/motion";
 import { useDelayedFlag } from "../../hooks/useDelayedFlag";
 
 /**
- * Ignores touches until the screen's transition has ended. Back buttons and main buttons have the
- * same position on every screen, so a double press would otherwise act on two screens.
+ * Ignores touches until its screen or sheet has appeared. Back buttons and main buttons have the
+ * same position everywhere, so a double press would otherwise act on two of them.
  */
 export function TransitionGuard({ children }: { children: ReactNode }): ReactNode {
   const isInteractive = useDelayedFlag(useIsFocused(), LONG_ANIMATION_MS);
