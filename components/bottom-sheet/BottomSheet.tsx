@@ -1,12 +1,18 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import Modal from "react-native-modal";
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
 } from "react-native-reanimated";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { LONG_ANIMATION_MS, SHORT_ANIMATION_MS } from "../../constants/motion";
 import { GAP, GUTTER, MAX_COLUMN_WIDTH, SHEET_RADIUS, SMALL_GAP } from "../../constants/spacing";
@@ -33,7 +39,7 @@ export function BottomSheet({
   children,
 }: BottomSheetProps): ReactNode {
   const { backdrop } = useColors();
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   // The second tap of a double press on the opening button lands on the backdrop.
   const isBackdropEnabled = useDelayedFlag(isOpen, LONG_ANIMATION_MS);
@@ -44,7 +50,15 @@ export function BottomSheet({
       coverScreen={false}
       deviceWidth={width}
       deviceHeight={height}
-      backdropColor={backdrop}
+      // A screen reader stops at the default backdrop, which has neither a role nor a name.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={isBackdropEnabled ? onRequestClose : undefined}
+          style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
+        />
+      }
       backdropOpacity={0.55}
       animationIn={isMotionReduced ? "fadeIn" : "slideInUp"}
       animationOut={isMotionReduced ? "fadeOut" : "slideOutDown"}
@@ -53,7 +67,6 @@ export function BottomSheet({
       backdropTransitionInTiming={SHORT_ANIMATION_MS}
       backdropTransitionOutTiming={SHORT_ANIMATION_MS}
       useNativeDriver
-      onBackdropPress={isBackdropEnabled ? onRequestClose : undefined}
       onBackButtonPress={onRequestClose}
       onModalHide={onClosed}
       style={styles.modal}
