@@ -1,7 +1,7 @@
 import { useSegments } from "expo-router";
 import { useEffect } from "react";
 
-import { useTimer } from "../contexts/GameContext";
+import { useActiveGameStore, useTimer } from "../contexts/GameContext";
 import { useServices } from "../contexts/ServicesContext";
 import { showSaveError } from "../services/toast";
 import { useTimerDispatch } from "./useTimerDispatch";
@@ -12,6 +12,7 @@ import { useTimerDispatch } from "./useTimerDispatch";
  */
 export function useTimerVisibility(): void {
   const { setKeepAwake } = useServices();
+  const store = useActiveGameStore();
   const timer = useTimer();
   const dispatchTimer = useTimerDispatch();
   const routeName = useSegments().at(-1);
@@ -23,12 +24,15 @@ export function useTimerVisibility(): void {
       return undefined;
     }
     async function pauseTimer(): Promise<void> {
-      if (!(await dispatchTimer("pause"))) {
+      // `SaveFailureNotice` has already reported an earlier failure.
+      const hasEarlierFailure = store.getState().failedSaveCount > 0;
+      const isSaved = await dispatchTimer("pause");
+      if (!isSaved && !hasEarlierFailure) {
         showSaveError();
       }
     }
     return () => void pauseTimer();
-  }, [isTimerRoute, dispatchTimer]);
+  }, [isTimerRoute, store, dispatchTimer]);
 
   useEffect(() => {
     if (!shouldKeepAwake) {

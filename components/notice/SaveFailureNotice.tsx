@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import type { ViewStyle } from "react-native";
 import Animated, { FadeIn, ReduceMotion } from "react-native-reanimated";
@@ -13,7 +14,9 @@ const ENTERING_ANIMATION = FadeIn.duration(SHORT_ANIMATION_MS).reduceMotion(Redu
 export function SaveFailureNotice({ style }: { style?: ViewStyle }): ReactNode {
   const store = useActiveGameStore();
   const failedSaveCount = useGameState((state) => state.failedSaveCount);
-  if (failedSaveCount === 0) {
+  // The Scoreboard stays mounted beneath the table view, and only one of them may announce.
+  const isFocused = useIsFocused();
+  if (failedSaveCount === 0 || !isFocused) {
     return null;
   }
   return (
