@@ -1,5 +1,5 @@
-import { Redirect, router } from "expo-router";
-import type { ReactNode } from "react";
+import { router, useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { ButtonPair } from "../../../components/button/ButtonPair";
@@ -18,7 +18,7 @@ import { describeGameStatus, getDisplayTitle } from "../../../domain/gameText";
 export default function ResultsScreen(): ReactNode {
   const game = useGame();
   if (game.status !== "finished") {
-    return <Redirect href={`/game/${game.id}`} />;
+    return <ScoreboardRedirect gameId={game.id} />;
   }
   return (
     <Screen>
@@ -41,6 +41,12 @@ export default function ResultsScreen(): ReactNode {
       </TransitionGuard>
     </Screen>
   );
+}
+
+/** `Redirect` would replace this route with a second Scoreboard, above the one in the stack. */
+function ScoreboardRedirect({ gameId }: { gameId: string }): null {
+  useFocusEffect(useCallback(() => router.dismissTo(`/game/${gameId}`), [gameId]));
+  return null;
 }
 
 const styles = StyleSheet.create({
