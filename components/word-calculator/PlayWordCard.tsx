@@ -63,6 +63,8 @@ export function PlayWordCard({ word, index, onChange, onRemove }: PlayWordCardPr
       {errorMessage !== null && <ErrorText style={styles.error}>{errorMessage}</ErrorText>}
       {errorMessage === null && word.tiles.length > 0 && (
         <TileEditor
+          // The selected index belongs to one text, so a different word resets it.
+          key={word.text}
           tiles={word.tiles}
           hint={isMainWord ? MAIN_WORD_HINT : CROSS_WORD_HINT}
           onChange={(tiles) => onChange({ ...word, tiles })}
