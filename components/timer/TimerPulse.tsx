@@ -30,7 +30,7 @@ export function TimerPulse({ expiredAtMs }: { expiredAtMs: number }): ReactNode 
     opacity.set(withRepeat(fadeIn, fadeCount, true, undefined, ReduceMotion.Never));
   }, [opacity]);
 
-  if (hasEnded) {
+  if (remainingMs <= 0 || hasEnded) {
     return null;
   }
   return (
