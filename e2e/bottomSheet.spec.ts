@@ -2,7 +2,7 @@ import { openKeypad, pressKeys } from "./support/actions";
 import { finishAnimations } from "./support/clock";
 import { expect, test } from "./support/fixtures";
 import { dragByTouch } from "./support/gestures";
-import { getButton, getSheet } from "./support/locators";
+import { getButton, getSheet, getText } from "./support/locators";
 import { openEmptyGame } from "./support/preview";
 
 test.beforeEach(async ({ page }) => {
@@ -41,6 +41,15 @@ test("a tap on the backdrop dismisses the sheet without saving", async ({ page }
 
   await expect(getSheet(page)).toBeHidden();
   await expect(getButton(page, "Ana, turn 1, empty")).toBeVisible();
+});
+
+test("the backdrop covers the whole window after a resize", async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await getText(page, "Totals by turn").waitFor();
+
+  await page.touchscreen.tap(1100, 500);
+
+  await expect(getSheet(page)).toBeHidden();
 });
 
 test.describe("on a tablet", () => {
