@@ -1,4 +1,5 @@
 import type { DictionaryStore } from "./dictionaryStore";
+import { memoizeAsync } from "./memoizeAsync";
 import type { SqlDatabase } from "./sqlDatabase";
 import { createSqliteDictionaryStore } from "./sqliteDictionaryStore";
 
@@ -61,15 +62,5 @@ export function createDictionaryOpener(
   file: DictionaryFile,
   manifest: DictionaryManifest,
 ): () => Promise<DictionaryStore> {
-  let storePromise: Promise<DictionaryStore> | undefined;
-  return () => {
-    storePromise ??= openOrRepairCopy(file, manifest).then(
-      createSqliteDictionaryStore,
-      (error: unknown) => {
-        storePromise = undefined;
-        throw error;
-      },
-    );
-    return storePromise;
-  };
+  return memoizeAsync(() => openOrRepairCopy(file, manifest).then(createSqliteDictionaryStore));
 }
