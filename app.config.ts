@@ -53,7 +53,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    "expo-router",
+    ["expo-router", { sitemap: false }],
     [
       "expo-audio",
       // The defaults add the microphone permission and an audio background mode.

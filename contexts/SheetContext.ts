@@ -1,4 +1,5 @@
-import { createContext } from "react";
+import { createContext, type RefObject } from "react";
+import type { View } from "react-native";
 
 import type { Cell } from "../domain/game";
 import { useRequiredContext } from "../hooks/useRequiredContext";
@@ -11,6 +12,8 @@ export type SheetControls = {
   openSheet: (sheet: Sheet) => void;
   /** Calls `onClosed` once the closing animation has ended. */
   closeSheet: (onClosed?: () => void) => void;
+  /** The element that receives the screen reader's focus when a sheet has closed. */
+  returnFocusRef: RefObject<View | null>;
 };
 
 export const SheetContext = createContext<SheetControls | null>(null);

@@ -22,6 +22,7 @@ export function createBrowserServices(): Services {
     triggerHaptic: async (kind) => recordServiceCall("triggerHaptic", kind),
     setKeepAwake: async (isEnabled) => recordServiceCall("setKeepAwake", isEnabled),
     announceText: (text) => recordServiceCall("announceText", text),
+    moveScreenReaderFocus: () => recordServiceCall("moveScreenReaderFocus"),
     setColorScheme: (theme) => recordServiceCall("setColorScheme", theme),
     confirmAction: async (confirmation) => {
       recordServiceCall("confirmAction", confirmation);

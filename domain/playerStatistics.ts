@@ -7,7 +7,7 @@ const MAX_RECENT_GAME_COUNT = 5;
 export type OutcomeCounts = { gameCount: number; winCount: number; tieCount: number };
 
 /** Outcomes against one opponent compare the two totals, whoever else played. */
-export type OpponentStatistics = OutcomeCounts & { name: string };
+type OpponentStatistics = OutcomeCounts & { name: string };
 
 export type PlayerStatistics = OutcomeCounts & {
   /** Derived from the name key, and safe to use as a route segment. */

@@ -1,15 +1,14 @@
 // uuid requires crypto.getRandomValues, which Hermes lacks.
 import "react-native-get-random-values";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { openDatabaseAsync } from "expo-sqlite";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { AccessibilityInfo, Appearance } from "react-native";
 import { v4 as createId } from "uuid";
 
-import { GAMES_DATABASE_NAME, openSqliteStores } from "../storage/sqliteStores";
 import { playChime, stopChime } from "./chime";
 import { confirmAction } from "./confirmAction";
 import { openDictionaryStore } from "./dictionary";
+import { openStores } from "./gamesDatabase";
 import { triggerHaptic } from "./haptics";
 import { setKeepAwake } from "./keepAwake";
 import { composeMail } from "./mail";
@@ -19,7 +18,7 @@ import { sharePdf, shareText } from "./share";
 import { composeSms } from "./sms";
 
 export const deviceServices: Services = {
-  openStores: async () => openSqliteStores(await openDatabaseAsync(GAMES_DATABASE_NAME)),
+  openStores,
   openDictionaryStore,
   createId,
   playChime,
@@ -30,6 +29,7 @@ export const deviceServices: Services = {
   // Without `queue`, VoiceOver drops an announcement that coincides with a focus change.
   announceText: (text) =>
     AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
+  moveScreenReaderFocus: (element) => AccessibilityInfo.sendAccessibilityEvent(element, "focus"),
   setColorScheme: (theme) => Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
   setRootBackgroundColor: setBackgroundColorAsync,
   hideSplashScreen,

@@ -1,3 +1,5 @@
+import type { HostInstance } from "react-native";
+
 import type { ThemePreference } from "../domain/settings";
 import type { DictionaryStore } from "../storage/dictionaryStore";
 import type { Stores } from "../storage/stores";
@@ -24,6 +26,7 @@ export type Services = ShareServices & {
   /** Resolves to false when the user cancels or dismisses the dialog. */
   confirmAction: (confirmation: Confirmation) => Promise<boolean>;
   announceText: (text: string) => void;
+  moveScreenReaderFocus: (element: HostInstance) => void;
   /** Makes native views, such as the keyboard and dialogs, follow `theme`. */
   setColorScheme: (theme: ThemePreference) => void;
   setRootBackgroundColor: (color: string) => Promise<void>;

@@ -1,24 +1,13 @@
-import type { ReactNode } from "react";
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { type ReactNode, useRef } from "react";
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, type View } from "react-native";
 import Modal from "react-native-modal";
-import Animated, {
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-} from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { LONG_ANIMATION_MS, SHORT_ANIMATION_MS } from "../../constants/motion";
-import { GAP, GUTTER, MAX_COLUMN_WIDTH, SHEET_RADIUS, SMALL_GAP } from "../../constants/spacing";
+import { useServices } from "../../contexts/ServicesContext";
 import { useColors } from "../../contexts/ThemeContext";
 import { useDelayedFlag } from "../../hooks/useDelayedFlag";
-import { DragHandle } from "./DragHandle";
+import { SheetSurface } from "./SheetSurface";
 
 type BottomSheetProps = {
   isOpen: boolean;
@@ -43,6 +32,26 @@ export function BottomSheet({
   const isMotionReduced = useReducedMotion();
   // The second tap of a double press on the opening button lands on the backdrop.
   const isBackdropEnabled = useDelayedFlag(isOpen, LONG_ANIMATION_MS);
+  const { moveScreenReaderFocus } = useServices();
+  const handleRef = useRef<View>(null);
+  // The library's own slide animations keep the window height from launch, even after a rotation.
+  const slideIn = { from: { translateY: height }, to: { translateY: 0 } };
+  const slideOut = { from: slideIn.to, to: slideIn.from };
+
+  function focusHandle(): void {
+    if (handleRef.current) {
+      moveScreenReaderFocus(handleRef.current);
+    }
+  }
+
+  /** A press that is meant to hide the keyboard must not discard the typed text. */
+  function handleBackdropPress(): void {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else {
+      onRequestClose();
+    }
+  }
 
   return (
     <Modal
@@ -55,80 +64,30 @@ export function BottomSheet({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={isBackdropEnabled ? onRequestClose : undefined}
+          onPress={isBackdropEnabled ? handleBackdropPress : undefined}
           style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}
         />
       }
       backdropOpacity={0.55}
-      animationIn={isMotionReduced ? "fadeIn" : "slideInUp"}
-      animationOut={isMotionReduced ? "fadeOut" : "slideOutDown"}
+      animationIn={isMotionReduced ? "fadeIn" : slideIn}
+      animationOut={isMotionReduced ? "fadeOut" : slideOut}
       animationInTiming={SHORT_ANIMATION_MS}
       animationOutTiming={SHORT_ANIMATION_MS}
       backdropTransitionInTiming={SHORT_ANIMATION_MS}
       backdropTransitionOutTiming={SHORT_ANIMATION_MS}
       useNativeDriver
       onBackButtonPress={onRequestClose}
+      onModalShow={focusHandle}
       onModalHide={onClosed}
       style={styles.modal}
     >
-      <SheetSurface isOpen={isOpen} onRequestClose={onRequestClose}>
+      <SheetSurface handleRef={handleRef} isOpen={isOpen} onRequestClose={onRequestClose}>
         {children}
       </SheetSurface>
     </Modal>
   );
 }
 
-function SheetSurface({
-  isOpen,
-  onRequestClose,
-  children,
-}: Omit<BottomSheetProps, "onClosed">): ReactNode {
-  const colors = useColors();
-  const insets = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
-  const surfaceStyle = {
-    marginTop: insets.top + SMALL_GAP,
-    paddingBottom: insets.bottom + GAP,
-    borderColor: colors.divider,
-    backgroundColor: colors.screenBackground,
-  };
-
-  return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.container}
-    >
-      <Animated.View
-        role="dialog"
-        onAccessibilityEscape={onRequestClose}
-        style={[styles.surface, surfaceStyle, dragStyle]}
-      >
-        <DragHandle dragOffset={dragOffset} onRequestClose={onRequestClose} />
-        <View style={[styles.content, !isOpen && styles.inert]}>{children}</View>
-      </Animated.View>
-    </KeyboardAvoidingView>
-  );
-}
-
 const styles = StyleSheet.create({
   modal: { margin: 0 },
-  container: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "flex-end",
-    pointerEvents: "box-none",
-  },
-  surface: {
-    flexShrink: 1,
-    width: "100%",
-    maxWidth: MAX_COLUMN_WIDTH,
-    paddingHorizontal: GUTTER,
-    borderTopWidth: 1,
-    borderTopLeftRadius: SHEET_RADIUS,
-    borderTopRightRadius: SHEET_RADIUS,
-  },
-  content: { flexShrink: 1, gap: GAP },
-  inert: { pointerEvents: "none" },
 });

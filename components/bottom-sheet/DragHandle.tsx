@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { type SharedValue, withTiming } from "react-native-reanimated";
@@ -13,10 +13,14 @@ const VISIBLE_HEIGHT = 22;
 const CLOSE_DISTANCE = 80;
 const CLOSE_VELOCITY = 800;
 
-type DragHandleProps = { dragOffset: SharedValue<number>; onRequestClose: () => void };
+type DragHandleProps = {
+  dragOffset: SharedValue<number>;
+  onRequestClose: () => void;
+  ref: Ref<View>;
+};
 
 /** Closes the sheet on a press or a downward drag. Its target extends above the sheet's edge. */
-export function DragHandle({ dragOffset, onRequestClose }: DragHandleProps): ReactNode {
+export function DragHandle({ dragOffset, onRequestClose, ref }: DragHandleProps): ReactNode {
   const { divider } = useColors();
   const panGesture = Gesture.Pan()
     .onUpdate(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
@@ -31,7 +35,7 @@ export function DragHandle({ dragOffset, onRequestClose }: DragHandleProps): Rea
   return (
     <GestureDetector gesture={panGesture}>
       <View collapsable={false} style={styles.container}>
-        <Touchable accessibleName="Close" onPress={onRequestClose} style={styles.target}>
+        <Touchable ref={ref} accessibleName="Close" onPress={onRequestClose} style={styles.target}>
           <View style={[styles.indicator, { backgroundColor: divider }]} />
         </Touchable>
       </View>

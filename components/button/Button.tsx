@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import type { ReactNode, Ref } from "react";
+import { type StyleProp, StyleSheet, type View, type ViewStyle } from "react-native";
 
 import type { ColorName } from "../../constants/colors";
 import { BUTTON_HEIGHT, GAP, GUTTER, MIN_TARGET_SIZE, SMALL_GAP } from "../../constants/spacing";
@@ -15,6 +15,7 @@ const VARIANTS = {
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
 type ButtonProps = {
+  ref?: Ref<View>;
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANTS;

@@ -1,15 +1,17 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from "react-native";
 
 import { MIN_TARGET_SIZE } from "../../constants/spacing";
 
 type TouchableProps = Omit<PressableProps, "style" | "onPress"> & {
+  ref?: Ref<View>;
   accessibleName: string;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { Keyboard } from "react-native";
 
 import { ScrollColumn } from "../scroll-column/ScrollColumn";
 import { type Segment, SegmentedControl } from "../segmented-control/SegmentedControl";
@@ -36,6 +37,11 @@ export function DictionaryPanel({
     }
   }
 
+  function openTwoLetterWords(): void {
+    Keyboard.dismiss();
+    onOpenTwoLetterWords();
+  }
+
   return (
     <ScrollColumn>
       {header}
@@ -49,7 +55,7 @@ export function DictionaryPanel({
         <LookupPanel
           text={lookupText}
           onChangeText={setLookupText}
-          onOpenTwoLetterWords={onOpenTwoLetterWords}
+          onOpenTwoLetterWords={openTwoLetterWords}
         />
       ) : (
         <ChallengePanel text={challengeText} onChangeText={setChallengeText} />

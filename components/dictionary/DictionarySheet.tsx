@@ -37,7 +37,7 @@ export function DictionarySheet(): ReactNode {
         role="heading"
         variant={showsWordList ? "title" : "display"}
         numberOfLines={1}
-        style={styles.title}
+        style={styles.flexible}
       >
         {showsWordList ? "Two-letter words" : "Dictionary"}
       </AppText>
@@ -47,18 +47,16 @@ export function DictionarySheet(): ReactNode {
 
   return (
     <View style={styles.sheet}>
-      {showsWordList ? (
-        <>
-          {header}
-          <TwoLetterWords />
-        </>
-      ) : (
+      {showsWordList && header}
+      {showsWordList && <TwoLetterWords />}
+      {/* The panel stays mounted, so that its typed text is kept. */}
+      <View style={showsWordList ? styles.hidden : styles.flexible}>
         <DictionaryPanel
-          header={header}
+          header={!showsWordList && header}
           onOpenTwoLetterWords={() => setShowsWordList(true)}
           onOpenChallenge={() => dispatchTimer("pause")}
         />
-      )}
+      </View>
     </View>
   );
 }
@@ -66,5 +64,6 @@ export function DictionarySheet(): ReactNode {
 const styles = StyleSheet.create({
   sheet: { flexShrink: 1, gap: GAP, height: PREFERRED_HEIGHT },
   header: { flexDirection: "row", alignItems: "center", gap: GAP },
-  title: { flex: 1 },
+  flexible: { flex: 1 },
+  hidden: { display: "none" },
 });

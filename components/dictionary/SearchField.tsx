@@ -25,6 +25,8 @@ export function SearchField(fieldProps: SearchFieldProps): ReactNode {
       <TextField
         ref={fieldRef}
         autoFocus
+        // In landscape, Android's full-screen editor would cover the verdict.
+        disableFullscreenUI
         autoCapitalize="none"
         returnKeyType="search"
         style={styles.input}

@@ -4,8 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { GAP, MIN_TARGET_SIZE } from "../../constants/spacing";
 import { useColors } from "../../contexts/ThemeContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useDelayedFlag } from "../../hooks/useDelayedFlag";
 import { Icon } from "../icon/Icon";
 import { AppText } from "../text/AppText";
+
+/** Announcements are queued, so a verdict that the next keystroke replaces is not announced. */
+const ANNOUNCEMENT_DELAY_MS = 500;
 
 type VerdictProps = {
   isValid: boolean;
@@ -21,7 +25,8 @@ export function Verdict({
 }: VerdictProps): ReactNode {
   const colors = useColors();
   const color = isValid ? "successText" : "errorText";
-  useAnnouncement(`${subject}: ${label}`);
+  const hasSettled = useDelayedFlag(true, ANNOUNCEMENT_DELAY_MS);
+  useAnnouncement(hasSettled ? `${subject}: ${label}` : null);
   return (
     <View style={styles.verdict}>
       <View style={[styles.badge, { backgroundColor: colors[color] }]}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SMALL_GAP } from "../../constants/spacing";
 import type { KeypadKey } from "../../domain/keypad";
+import { TransitionGuard } from "../screen/TransitionGuard";
 import { KeypadButton } from "./KeypadButton";
 
 type KeypadProps = { onPressKey: (key: KeypadKey) => void; onPass: () => void };
@@ -42,7 +43,9 @@ export function Keypad({ onPressKey, onPass }: KeypadProps): ReactNode {
           <KeypadButton accessibleName="Change sign" label="±" onPress={() => onPressKey("sign")} />
           {renderDigit(0)}
         </View>
-        <KeypadButton accessibleName="Pass" onPress={onPass} />
+        <TransitionGuard style={[styles.row, styles.halfRow]}>
+          <KeypadButton accessibleName="Pass" onPress={onPass} />
+        </TransitionGuard>
       </View>
     </View>
   );

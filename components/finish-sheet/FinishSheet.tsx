@@ -37,6 +37,7 @@ export function FinishSheet(): ReactNode {
   const [rackRule, setRackRule] = useState(game.rackRule ?? settings.defaultRackRule);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
+  const lastSeat = game.players.length - 1;
   const parsedRacks = rackTexts.map(parseRack);
   const invalidSeat = parsedRacks.findIndex(({ errorMessage }) => errorMessage !== null);
   const finalRacks = parsedRacks.map(({ rack }) => (invalidSeat === -1 ? rack : ""));
@@ -63,7 +64,7 @@ export function FinishSheet(): ReactNode {
       <ScrollColumn>
         <SheetTitle
           title="Finish game"
-          description="Type the tiles left on each rack (? for a blank) or their points. Leave them all empty to keep the totals as they are."
+          description="Type each rack’s tiles (? for a blank) or points, or leave them all empty to keep the totals as they are."
         />
         <RowGroup>
           {getStandings(preview).map((standing, seat) => (
@@ -76,7 +77,8 @@ export function FinishSheet(): ReactNode {
               adjustment={getAppliedAdjustments(preview)?.[seat] ?? 0}
               hasGoneOut={seat === getOutSeat(finalRacks)}
               value={rackTexts[seat]}
-              returnKeyType={seat < game.players.length - 1 ? "next" : "done"}
+              returnKeyType={seat < lastSeat ? "next" : "done"}
+              submitBehavior={seat < lastSeat ? "submit" : "blurAndSubmit"}
               onChangeText={(text) => setRackTexts(replaceAt(rackTexts, seat, text))}
               onSubmitEditing={() => fieldsRef.current[seat + 1]?.focus()}
             />

@@ -46,8 +46,6 @@ export function TextField({
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}
-      // In landscape, Android would otherwise replace the screen with a full-screen editor.
-      disableFullscreenUI
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accent}

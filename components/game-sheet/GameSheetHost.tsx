@@ -1,8 +1,9 @@
 import { useNavigation } from "expo-router";
-import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { useActiveGameStore } from "../../contexts/GameContext";
+import { useServices } from "../../contexts/ServicesContext";
 import { type Sheet, SheetContext, type SheetControls } from "../../contexts/SheetContext";
 import { getLastEntryMode } from "../../domain/entryDraft";
 import { BottomSheet } from "../bottom-sheet/BottomSheet";
@@ -22,11 +23,14 @@ const CLOSED_STATE: SheetState = { activeSheet: null, isOpen: false };
 export function GameSheetHost({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const store = useActiveGameStore();
+  const { moveScreenReaderFocus } = useServices();
+  const returnFocusRef = useRef<View>(null);
   const [{ activeSheet, isOpen, onClosed }, setSheetState] = useState(CLOSED_STATE);
   const [entryMode, setEntryMode] = useState(() => getLastEntryMode(store.getState().savedGame));
 
   const controls = useMemo<SheetControls>(
     () => ({
+      returnFocusRef,
       openSheet: (sheet) =>
         setSheetState((state) =>
           state.activeSheet ? state : { activeSheet: sheet, isOpen: true },
@@ -48,7 +52,11 @@ export function GameSheetHost({ children }: { children: ReactNode }): ReactNode 
 
   function handleClosed(): void {
     setSheetState(CLOSED_STATE);
-    onClosed?.();
+    if (onClosed) {
+      onClosed();
+    } else if (returnFocusRef.current) {
+      moveScreenReaderFocus(returnFocusRef.current);
+    }
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Game } from "../../domain/game";
 import { summarizeGame } from "../../domain/gameSummary";
@@ -23,7 +23,7 @@ export function StandingsList({ game }: { game: Game }): ReactNode {
             key={seat}
             accessible
             aria-label={`${describeTotal(standing)}, rank ${rank}, ${entriesText}`}
-            style={rowStyles.row}
+            style={[rowStyles.row, styles.row]}
           >
             <FixedText color="textMuted">{rank}</FixedText>
             <PlayerTile name={name} seat={seat} />
@@ -42,3 +42,7 @@ export function StandingsList({ game }: { game: Game }): ReactNode {
     </RowGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { columnGap: 10, paddingVertical: 10 },
+});

@@ -17,6 +17,7 @@ type TotalsRowProps = { summary: GameSummary; cellWidth: number };
 export function TotalsRow({ summary, cellWidth }: TotalsRowProps): ReactNode {
   const colors = useColors();
   const { isShort } = useWindowLayout();
+  const fontSize = isShort ? 24 : 30;
   return (
     <View
       style={[
@@ -39,13 +40,15 @@ export function TotalsRow({ summary, cellWidth }: TotalsRowProps): ReactNode {
             key={standing.seat}
             accessible
             aria-label={nameParts.filter(Boolean).join(", ")}
-            style={gridStyles.seatColumn}
+            style={[gridStyles.seatColumn, position !== "" && styles.topAligned]}
           >
-            <AnimatedTotal
-              standing={standing}
-              availableWidth={cellWidth - SMALL_GAP}
-              maxFontSize={isShort ? 24 : 30}
-            />
+            <View style={[styles.number, { minHeight: fontSize * 1.25 }]}>
+              <AnimatedTotal
+                standing={standing}
+                availableWidth={cellWidth - SMALL_GAP}
+                maxFontSize={fontSize}
+              />
+            </View>
             {position !== "" && (
               <View style={styles.position}>
                 {standing.isLeader && <Icon name="crown" color={colors.textMuted} size={14} />}
@@ -64,5 +67,7 @@ export function TotalsRow({ summary, cellWidth }: TotalsRowProps): ReactNode {
 const styles = StyleSheet.create({
   row: { minHeight: 72, paddingVertical: SMALL_GAP, borderTopWidth: 2 },
   shortRow: { minHeight: 56, paddingVertical: 4 },
+  topAligned: { justifyContent: "flex-start" },
+  number: { justifyContent: "center" },
   position: { flexDirection: "row", alignItems: "center", gap: 2, maxWidth: "100%" },
 });

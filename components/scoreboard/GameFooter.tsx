@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -15,7 +15,8 @@ import { TransitionGuard } from "../screen/TransitionGuard";
 export function GameFooter(): ReactNode {
   const game = useGame();
   const canUndo = useGameState((state) => state.activeGame.undoStack.length > 0);
-  const { openSheet } = useSheetControls();
+  const isFocused = useIsFocused();
+  const { openSheet, returnFocusRef } = useSheetControls();
   const { undoLastEdit } = useEntryActions();
 
   if (game.status === "finished") {
@@ -29,6 +30,13 @@ export function GameFooter(): ReactNode {
       </TransitionGuard>
     );
   }
+
+  const mainAction = isLastTurnFilled(game)
+    ? { label: "Finish game", onPress: () => openSheet({ name: "finish" }) }
+    : {
+        label: `Enter ${game.players[game.activeSeat].name}’s points`,
+        onPress: () => openSheet({ name: "entry", cell: getFocusedCell(game) }),
+      };
   return (
     <TransitionGuard>
       <View style={styles.row}>
@@ -39,20 +47,7 @@ export function GameFooter(): ReactNode {
           disabled={!canUndo}
           onPress={undoLastEdit}
         />
-        {isLastTurnFilled(game) ? (
-          <Button
-            icon="finish"
-            label="Finish game"
-            onPress={() => openSheet({ name: "finish" })}
-            style={styles.mainButton}
-          />
-        ) : (
-          <Button
-            label={`Enter ${game.players[game.activeSeat].name}’s points`}
-            onPress={() => openSheet({ name: "entry", cell: getFocusedCell(game) })}
-            style={styles.mainButton}
-          />
-        )}
+        <Button ref={isFocused ? returnFocusRef : null} style={styles.mainButton} {...mainAction} />
       </View>
     </TransitionGuard>
   );

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { CARD_RADIUS, GAP, GUTTER, SMALL_GAP } from "../../constants/spacing";
+import { CARD_RADIUS, SMALL_GAP } from "../../constants/spacing";
 import { useGame } from "../../contexts/GameContext";
 import { useColors } from "../../contexts/ThemeContext";
 import { summarizeGame } from "../../domain/gameSummary";
@@ -21,6 +21,7 @@ export function LargeTotals({ width }: { width: number }): ReactNode {
   const cardHeight = height / game.players.length - SMALL_GAP;
   const totalFontSize = Math.max(MIN_TOTAL_FONT_SIZE, Math.min(cardHeight * 0.66, width * 0.22));
   const nameFontSize = Math.max(20, Math.round(totalFontSize * 0.36));
+  const spacing = Math.round(nameFontSize / 2);
 
   return (
     <View style={styles.cards} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
@@ -35,7 +36,7 @@ export function LargeTotals({ width }: { width: number }): ReactNode {
             key={seat}
             accessible
             aria-label={`${describeTotal(standing)}${isActive ? ", to play" : ""}`}
-            style={[styles.card, colorStyle]}
+            style={[styles.card, colorStyle, { gap: spacing, paddingHorizontal: spacing }]}
           >
             <PlayerTile name={name} seat={seat} size={Math.round(nameFontSize * 1.6)} />
             <FixedText
@@ -62,8 +63,6 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
-    gap: GAP,
-    paddingHorizontal: GUTTER - 3,
     borderWidth: 3,
     borderRadius: CARD_RADIUS,
   },

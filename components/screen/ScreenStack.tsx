@@ -12,6 +12,8 @@ export function ScreenStack(): ReactNode {
     <Stack
       screenOptions={{
         headerShown: false,
+        // On iOS 26, any sideways drag would otherwise leave the screen. The edge swipe remains.
+        fullScreenGestureEnabled: false,
         animation: isMotionReduced ? "fade" : "default",
         contentStyle: { backgroundColor: screenBackground },
       }}

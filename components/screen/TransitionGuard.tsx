@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { LONG_ANIMATION_MS } from "../../constants/motion";
 import { useDelayedFlag } from "../../hooks/useDelayedFlag";
@@ -9,9 +9,9 @@ import { useDelayedFlag } from "../../hooks/useDelayedFlag";
  * Ignores touches until its screen or sheet has appeared. Back buttons and main buttons have the
  * same position everywhere, so a double press would otherwise act on two of them.
  */
-export function TransitionGuard({ children }: { children: ReactNode }): ReactNode {
+export function TransitionGuard({ children, style }: ViewProps): ReactNode {
   const isInteractive = useDelayedFlag(useIsFocused(), LONG_ANIMATION_MS);
-  return <View style={isInteractive ? styles.interactive : styles.inert}>{children}</View>;
+  return <View style={[style, isInteractive ? styles.interactive : styles.inert]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text } from "react-native";
 
-import { FONT_FAMILIES, type FontWeight, MAX_FIXED_TEXT_SCALE } from "../../constants/typography";
+import { FONT_FAMILIES, type FontWeight } from "../../constants/typography";
+import { getFixedTextScale } from "./fixedTextScale";
 
 /** An upper bound of the width of a tabular digit or a sign, relative to the font size. */
 const DIGIT_WIDTH_RATIO = 0.58;
@@ -24,11 +25,11 @@ export function FittedNumber({
   weight = "bold",
 }: FittedNumberProps): ReactNode {
   const fittingFontSize = availableWidth / (text.length * DIGIT_WIDTH_RATIO);
-  const fontSize = Math.floor(Math.min(maxFontSize, fittingFontSize));
+  const fontSize = Math.floor(Math.min(maxFontSize * getFixedTextScale(), fittingFontSize));
   const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(MAX_FIXED_TEXT_SCALE, fittingFontSize / fontSize)}
+      allowFontScaling={false}
       style={[styles.number, { fontFamily: FONT_FAMILIES[weight], fontSize, lineHeight, color }]}
     >
       {text}

@@ -18,6 +18,7 @@ export function createFakeServices(stores: Stores) {
     setKeepAwake: jest.fn().mockResolvedValue(undefined),
     confirmAction: jest.fn().mockResolvedValue(true),
     announceText: jest.fn(),
+    moveScreenReaderFocus: jest.fn(),
     setColorScheme: jest.fn(),
     setRootBackgroundColor: jest.fn().mockResolvedValue(undefined),
     hideSplashScreen: jest.fn(),

@@ -3,7 +3,7 @@ import { Stack } from "expo-router";
 import { ScrollView, StyleSheet } from "react-native";
 import Modal from "react-native-modal";
 
-import { buildFinishedGame, buildGame, repeatTurn } from "../builders";
+import { buildEntry, buildFinishedGame, buildGame, repeatTurn } from "../builders";
 import {
   enterPoints,
   fillField,
@@ -77,12 +77,18 @@ function listDefectiveControls() {
     .map(({ name, role, size }) => ({ name, role, size }));
 }
 
-/** Returns the width of the number in `textElement` when the system scales text to 200%. */
+/** Returns the factor that the system applies to a text element at a text size of 200%. */
+function getSystemScale(props) {
+  return props.allowFontScaling === false ? 1 : 2;
+}
+
 function getScaledWidth({ props }) {
   const { fontSize } = StyleSheet.flatten(props.style);
-  return (
-    props.children.length * DIGIT_WIDTH_RATIO * fontSize * Math.min(2, props.maxFontSizeMultiplier)
-  );
+  return props.children.length * DIGIT_WIDTH_RATIO * fontSize * getSystemScale(props);
+}
+
+function getScaledLineHeight({ props }) {
+  return StyleSheet.flatten(props.style).lineHeight * getSystemScale(props);
 }
 
 describe("every control has a role, a name and a 44-point target", () => {
@@ -234,6 +240,18 @@ describe("text at 200% in a window that is 320 wide", () => {
 
     // A column is (320 − 2 × 16 for the gutters − 44 for the turn labels) / 4 points wide.
     expect(getScaledWidth(within(getByName(name)).getByText(text))).toBeLessThan(61);
+  });
+
+  it("keeps a cell's points and caption within the row height", async () => {
+    await setWindow({ ...SMALL_PHONE, fontScale: 2 });
+
+    await launchGame(buildGame({ entries: [buildEntry(1, 0, 24, "quake")] }));
+
+    const cell = within(getByName("Ana, turn 1"));
+    const [pointsHeight, captionHeight] = ["24", "QUAKE"].map((text) =>
+      getScaledLineHeight(cell.getByText(text)),
+    );
+    expect(pointsHeight + captionHeight).toBeLessThan(46);
   });
 
   it("lets prose scale to 200%", async () => {

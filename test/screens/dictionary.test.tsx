@@ -10,6 +10,7 @@ import {
   selectRadio,
 } from "../harness/actions";
 import { createApp, launchApp, launchGame, renderApp } from "../harness/app";
+import { advanceTime } from "../harness/clock";
 import { fireLayout } from "../harness/device";
 import { dictionaryStore } from "../harness/fakeServices";
 import { rejectCalls, suspendCalls } from "../harness/faults";
@@ -46,8 +47,19 @@ describe("Look up", () => {
     const { services } = await launchDictionary();
 
     await fillField("Check a word", "café");
+    await advanceTime(500);
 
     expect(services.announceText.mock.calls).toEqual([["cafe: Valid"]]);
+  });
+
+  it("does not announce a verdict that the next keystroke replaces", async () => {
+    const { services } = await launchDictionary();
+    await fillField("Check a word", "qui");
+
+    await fillField("Check a word", "quiz");
+    await advanceTime(500);
+
+    expect(services.announceText.mock.calls).toEqual([["quiz: Valid"]]);
   });
 
   it("shows the definition", async () => {
