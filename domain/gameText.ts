@@ -57,9 +57,11 @@ export function describeActivePlayer(game: Game, isTimerExpired: boolean): strin
 /** Returns "Turn 7 · Ben to play" or "Finished · 11 turns". */
 export function describeGameStatus(game: Game, isTimerExpired: boolean): string {
   const turnText = describeTurnCount(summarizeGame(game));
-  return game.status === "finished"
-    ? `Finished · ${turnText}`
-    : `${turnText} · ${describeActivePlayer(game, isTimerExpired)}`;
+  if (game.status === "finished") {
+    return `Finished · ${turnText}`;
+  }
+  const playerText = describeActivePlayer(game, isTimerExpired);
+  return isLastTurnFilled(game) ? playerText : `${turnText} · ${playerText}`;
 }
 
 /** Returns "Ana 212, Ben 198", in seat order. */

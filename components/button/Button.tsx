@@ -47,7 +47,13 @@ export function Button({
       {...touchableProps}
     >
       {icon && <Icon name={icon} color={colors[foreground]} size={20} />}
-      <AppText weight="semibold" color={foreground} isCentered numberOfLines={2}>
+      <AppText
+        weight="semibold"
+        color={foreground}
+        isCentered
+        numberOfLines={2}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -62,8 +68,9 @@ const styles = StyleSheet.create({
     gap: SMALL_GAP,
     minHeight: BUTTON_HEIGHT,
     paddingHorizontal: GUTTER,
-    paddingVertical: 2,
+    paddingVertical: 5,
     borderRadius: BUTTON_HEIGHT / 2,
   },
+  label: { lineHeight: 21 },
   compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: GAP + 2 },
 });

@@ -27,13 +27,13 @@ export function PlayVerdict({ words }: { words: string[] }): ReactNode {
           availableWidth={columnWidth - 2 * GUTTER}
         />
       ))}
-      {result.status === "ready" ? (
-        <ScrollIntoView>
+      <ScrollIntoView>
+        {result.status === "ready" ? (
           <VerdictDetails words={words} invalidWords={result.value} />
-        </ScrollIntoView>
-      ) : (
-        <DictionaryStatus result={result} />
-      )}
+        ) : (
+          <DictionaryStatus result={result} />
+        )}
+      </ScrollIntoView>
     </Card>
   );
 }

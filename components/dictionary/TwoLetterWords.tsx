@@ -13,6 +13,7 @@ import { RowGroup } from "../card/RowGroup";
 import { Section } from "../card/Section";
 import { WordTiles } from "../letter-tile/WordTiles";
 import { rowStyles } from "../list-row/rowStyles";
+import { LoadFailure } from "../status/LoadFailure";
 import { DictionaryStatus } from "./DictionaryStatus";
 import { SenseList } from "./SenseList";
 
@@ -22,7 +23,10 @@ async function loadGroups(store: DictionaryStore): Promise<EntryGroup[]> {
 
 export function TwoLetterWords(): ReactNode {
   const result = useDictionaryQuery(loadGroups);
-  if (result.status !== "ready") {
+  if (result.status === "failed") {
+    return <LoadFailure title="Couldn’t open the dictionary" onRetry={result.reload} />;
+  }
+  if (result.status === "loading") {
     return <DictionaryStatus result={result} />;
   }
   return (

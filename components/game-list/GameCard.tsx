@@ -11,17 +11,9 @@ import {
   getDisplayTitle,
   listTotals,
 } from "../../domain/gameText";
-import { formatPoints } from "../../domain/numbers";
-import { getStandings } from "../../domain/standings";
-import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { Touchable } from "../button/Touchable";
-import { PlayerTile } from "../letter-tile/PlayerTile";
 import { AppText } from "../text/AppText";
-import { FittedNumber } from "../text/FittedNumber";
-
-const MIN_PLAYER_WIDTH = 76;
-const TILE_SIZE = 30;
-const TILE_GAP = 6;
+import { PlayerTotals } from "./PlayerTotals";
 
 type GameCardProps = Omit<ComponentProps<typeof Touchable>, "accessibleName"> & {
   game: GameSummary;
@@ -67,43 +59,10 @@ export function GameCard({ game, currentTime, ...touchableProps }: GameCardProps
   );
 }
 
-function PlayerTotals({ game }: { game: GameSummary }): ReactNode {
-  const { textPrimary } = useColors();
-  const { columnWidth, hasLargeText } = useWindowLayout();
-  const innerWidth = columnWidth - 2 * GUTTER;
-  const fitsOneRow = !hasLargeText && innerWidth / game.players.length >= MIN_PLAYER_WIDTH;
-  const columnCount = fitsOneRow ? game.players.length : 2;
-  const textWidth = innerWidth / columnCount - TILE_SIZE - 2 * TILE_GAP;
-
-  return (
-    <View style={styles.players}>
-      {getStandings(game).map(({ seat, name, total }) => (
-        <View key={seat} style={[styles.player, { width: `${Math.floor(100 / columnCount)}%` }]}>
-          <PlayerTile name={name} seat={seat} size={TILE_SIZE} />
-          <View style={styles.flexible}>
-            <AppText variant="caption" color="textMuted" numberOfLines={1}>
-              {name}
-            </AppText>
-            <FittedNumber
-              text={formatPoints(total)}
-              availableWidth={textWidth}
-              maxFontSize={20}
-              weight="semibold"
-              color={textPrimary}
-            />
-          </View>
-        </View>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { gap: SMALL_GAP + 2, padding: GUTTER, borderRadius: CARD_RADIUS },
   header: { flexDirection: "row", alignItems: "center", gap: GAP },
   badge: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: CARD_RADIUS },
-  players: { flexDirection: "row", flexWrap: "wrap", rowGap: SMALL_GAP },
-  player: { flexDirection: "row", alignItems: "center", gap: TILE_GAP, paddingRight: TILE_GAP },
   footer: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -18,45 +18,43 @@ export function GameMenu(): ReactNode {
   const reopenGame = useReopenGame();
 
   return (
-    <>
-      <ScrollColumn>
-        <RowGroup>
+    <ScrollColumn>
+      <RowGroup>
+        <MenuItem
+          icon="edit"
+          label="Rename players"
+          onSelect={() => openSheet({ name: "rename" })}
+        />
+        {status === "in_progress" && (
           <MenuItem
-            icon="edit"
-            label="Rename players"
-            onSelect={() => openSheet({ name: "rename" })}
+            icon="timer"
+            label="Timer length"
+            onSelect={() => openSheet({ name: "timerLength" })}
           />
-          {status === "in_progress" && (
-            <MenuItem
-              icon="timer"
-              label="Timer length"
-              onSelect={() => openSheet({ name: "timerLength" })}
-            />
-          )}
-          {status === "in_progress" && (
-            <MenuItem
-              icon="fullscreen"
-              label="Table view"
-              onSelect={() => router.navigate(`/game/${id}/fullscreen`)}
-            />
-          )}
+        )}
+        {status === "in_progress" && (
           <MenuItem
-            icon="dictionary"
-            label="Dictionary"
-            onSelect={() => openSheet({ name: "dictionary" })}
+            icon="fullscreen"
+            label="Table view"
+            onSelect={() => router.navigate(`/game/${id}/fullscreen`)}
           />
-        </RowGroup>
-        <RowGroup>
-          <MenuItem icon="message" label="Share as message" onSelect={() => shareGame("message")} />
-          <MenuItem icon="mail" label="E-mail table" onSelect={() => shareGame("mail")} />
-          <MenuItem icon="print" label="Print" onSelect={() => shareGame("print")} />
-          <MenuItem
-            icon="document"
-            label="Preview score sheet"
-            onSelect={() => router.navigate(`/game/${id}/share`)}
-          />
-        </RowGroup>
-      </ScrollColumn>
+        )}
+        <MenuItem
+          icon="dictionary"
+          label="Dictionary"
+          onSelect={() => openSheet({ name: "dictionary" })}
+        />
+      </RowGroup>
+      <RowGroup>
+        <MenuItem icon="message" label="Share as message" onSelect={() => shareGame("message")} />
+        <MenuItem icon="mail" label="E-mail table" onSelect={() => shareGame("mail")} />
+        <MenuItem icon="print" label="Print" onSelect={() => shareGame("print")} />
+        <MenuItem
+          icon="document"
+          label="Preview score sheet"
+          onSelect={() => router.navigate(`/game/${id}/share`)}
+        />
+      </RowGroup>
       <RowGroup>
         {status === "finished" ? (
           <MenuItem icon="reopen" label="Reopen game" onSelect={reopenGame} />
@@ -68,7 +66,7 @@ export function GameMenu(): ReactNode {
           />
         )}
       </RowGroup>
-    </>
+    </ScrollColumn>
   );
 }
 

@@ -32,7 +32,7 @@ export function StandingsList({ game }: { game: Game }): ReactNode {
                 {name}
               </AppText>
               <AppText variant="caption" color="textMuted">
-                {entriesText}
+                {entriesText.replace("Average ", "Average\u00A0")}
               </AppText>
             </View>
             <AnimatedTotal standing={standing} availableWidth={72} maxFontSize={26} />

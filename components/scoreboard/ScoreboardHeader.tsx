@@ -12,7 +12,11 @@ export function ScoreboardHeader(): ReactNode {
   const isTimerExpired = useTimer().status === "expired";
   const { openSheet } = useSheetControls();
   return (
-    <ScreenHeader title={getDisplayTitle(game)} subtitle={describeGameStatus(game, isTimerExpired)}>
+    <ScreenHeader
+      title={getDisplayTitle(game)}
+      subtitle={describeGameStatus(game, isTimerExpired)}
+      subtitleLineCount={isTimerExpired ? 2 : 1}
+    >
       {game.status === "finished" ? (
         <ShareHeaderButton gameId={game.id} />
       ) : (

@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SMALL_GAP } from "../../constants/spacing";
 import { IconButton } from "../button/IconButton";
 import { AppText } from "../text/AppText";
 import { TransitionGuard } from "./TransitionGuard";
@@ -12,6 +11,7 @@ const BACK_BUTTON_NAMES = { back: "Back", close: "Close" };
 type ScreenHeaderProps = {
   title: string;
   subtitle?: string;
+  subtitleLineCount?: number;
   backIcon?: keyof typeof BACK_BUTTON_NAMES;
   /** Icon buttons at the trailing edge. */
   children?: ReactNode;
@@ -28,6 +28,7 @@ function navigateBack(): void {
 export function ScreenHeader({
   title,
   subtitle,
+  subtitleLineCount = 1,
   backIcon = "back",
   children,
 }: ScreenHeaderProps): ReactNode {
@@ -45,7 +46,7 @@ export function ScreenHeader({
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          <AppText variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         )}
@@ -56,6 +57,6 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: SMALL_GAP, minHeight: 46 },
+  header: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: 46 },
   titles: { flex: 1, paddingLeft: 4 },
 });

@@ -23,11 +23,15 @@ export function StatusMessage({
   description,
   action,
 }: StatusMessageProps): ReactNode {
-  const { columnWidth } = useWindowLayout();
+  const { columnWidth, isShort } = useWindowLayout();
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <GradientCard style={styles.illustration}>
-        <WordTiles word={tileWord} maxTileSize={58} availableWidth={columnWidth - 4 * GAP} />
+      <GradientCard style={!isShort && styles.illustration}>
+        <WordTiles
+          word={tileWord}
+          maxTileSize={isShort ? 40 : 58}
+          availableWidth={columnWidth - 4 * GAP}
+        />
       </GradientCard>
       <AppText role="heading" variant="title" isCentered>
         {title}
@@ -45,6 +49,6 @@ export function StatusMessage({
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: GAP },
   illustration: { marginBottom: GAP },
-  description: { maxWidth: 400, paddingHorizontal: GUTTER },
-  action: { minWidth: 180, marginTop: GAP },
+  description: { maxWidth: 440, paddingHorizontal: GUTTER },
+  action: { minWidth: 180 },
 });

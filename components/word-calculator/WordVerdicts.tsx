@@ -13,9 +13,11 @@ export function WordVerdicts({ words }: { words: string[] }): ReactNode {
   const result = useInvalidWords(words);
   if (result.status !== "ready") {
     return (
-      <Card>
-        <DictionaryStatus result={result} />
-      </Card>
+      <ScrollIntoView>
+        <Card>
+          <DictionaryStatus result={result} />
+        </Card>
+      </ScrollIntoView>
     );
   }
 

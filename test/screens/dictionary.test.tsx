@@ -299,6 +299,17 @@ describe("the dictionary over a game", () => {
     expect(getByName("AA")).toBeOnTheScreen();
     expect(screen).toHavePathname("/game/game-1");
   });
+
+  it("keeps the typed text while the two-letter words are shown", async () => {
+    await launchGame();
+    await pressButton("Dictionary");
+    await fillField("Check a word", "q");
+
+    await pressButton("Two-letter words");
+    await pressButton("Back");
+
+    expect(getByName("Check a word")).toHaveDisplayValue("q");
+  });
 });
 
 describe("Word list and licenses", () => {

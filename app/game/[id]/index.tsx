@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { StandingsList } from "../../../components/results/StandingsList";
 import { ScoreGrid } from "../../../components/score-grid/ScoreGrid";
 import { GameFooter } from "../../../components/scoreboard/GameFooter";
 import { ScoreboardHeader } from "../../../components/scoreboard/ScoreboardHeader";
@@ -16,6 +17,7 @@ import { useWindowLayout } from "../../../hooks/useWindowLayout";
 
 const SIDE_PANE_RATIO = 0.38;
 const MAX_SIDE_PANE_WIDTH = 400;
+const MIN_HEIGHT_FOR_STANDINGS = 1050;
 
 export default function ScoreboardScreen(): ReactNode {
   const { isWide, contentWidth } = useWindowLayout();
@@ -37,11 +39,12 @@ export default function ScoreboardScreen(): ReactNode {
 }
 
 function WideScoreboard(): ReactNode {
-  const { isShort, contentWidth } = useWindowLayout();
+  const { isShort, hasLargeText, contentWidth, contentHeight } = useWindowLayout();
   const game = useGame();
   const isTimerExpired = useGameState((state) => state.activeGame.timer.status === "expired");
   const sidePaneWidth = Math.min(MAX_SIDE_PANE_WIDTH, Math.round(contentWidth * SIDE_PANE_RATIO));
   const showsChart = !isShort || !hasTimer(game);
+  const showsStandings = contentHeight >= MIN_HEIGHT_FOR_STANDINGS && !hasLargeText;
 
   return (
     <SplitView
@@ -57,6 +60,7 @@ function WideScoreboard(): ReactNode {
           style={!showsChart && styles.flexible}
         />
       )}
+      {showsStandings && <StandingsList game={game} />}
       {showsChart && <TotalsChart />}
       <GameFooter />
     </SplitView>
