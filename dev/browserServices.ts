@@ -5,12 +5,15 @@ import { installPreviewControls, recordServiceCall } from "./previewControls";
 import { openPreviewStores } from "./previewStores";
 import { shareStubs } from "./shareStubs";
 
+const DEFAULT_SAMPLE_SEED = 7;
+
 /** Returns real SQLite, and a stub for each service that a browser lacks. */
 export function createBrowserServices(): Services {
   installPreviewControls();
   const query = new URLSearchParams(location.search);
   const initialGames = {
     sampleGameCount: Number(query.get("sampleGames")),
+    sampleSeed: Number(query.get("sampleSeed") ?? DEFAULT_SAMPLE_SEED),
     includesEdgeCases: query.has("edgeCaseGames"),
   };
 

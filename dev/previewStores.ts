@@ -7,7 +7,7 @@ import type { Stores } from "../storage/stores";
 import { insertEdgeCaseGames } from "./edgeCaseGames";
 import { insertSampleGames } from "./sampleGames";
 
-type InitialGames = { sampleGameCount: number; includesEdgeCases: boolean };
+type InitialGames = { sampleGameCount: number; sampleSeed: number; includesEdgeCases: boolean };
 
 function rejectStatement(controlName: string): Promise<never> {
   return Promise.reject(new Error(`previewControls.${controlName} is true`));
@@ -43,6 +43,7 @@ function addPreviewControls(database: SqlDatabase): SqlDatabase {
 /** Opens the games database, and adds the requested games if it is empty. */
 export async function openPreviewStores({
   sampleGameCount,
+  sampleSeed,
   includesEdgeCases,
 }: InitialGames): Promise<Stores> {
   if (previewControls.hasNewerSchema) {
@@ -52,7 +53,7 @@ export async function openPreviewStores({
   const stores = await openSqliteStores(addPreviewControls(database));
   const isEmpty = (await stores.gameStore.listGames(1)).length === 0;
   if (isEmpty && sampleGameCount > 0) {
-    await insertSampleGames(database, sampleGameCount);
+    await insertSampleGames(database, sampleGameCount, sampleSeed);
   }
   if (isEmpty && includesEdgeCases) {
     await insertEdgeCaseGames(database);

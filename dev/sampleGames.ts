@@ -59,7 +59,7 @@ function createSampleGame(index: number, getRandomInteger: GetRandomInteger): Ga
 export async function insertSampleGames(
   database: SqlDatabase,
   gameCount: number,
-  seed = 7,
+  seed: number,
 ): Promise<void> {
   const getRandomInteger = createRandomGenerator(seed);
   const { runTransaction } = createQueuedDatabase(database);
