@@ -1,4 +1,4 @@
-import { useFocusEffect } from "expo-router";
+import { useFocusEffect, useNavigation } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 
 import { useStores } from "../contexts/StoresContext";
@@ -17,6 +17,7 @@ type GameList = {
 
 /** Loads games in pages, and reloads the loaded range whenever the screen gains focus. */
 export function useGameList(): GameList {
+  const navigation = useNavigation();
   const { gameStore } = useStores();
   const [games, setGames] = useState<GameSummary[] | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
@@ -42,6 +43,10 @@ export function useGameList(): GameList {
   useFocusEffect(reloadGames);
 
   function loadNextPage(): void {
+    // A list beneath another screen can measure as empty, and would then request every page.
+    if (!navigation.isFocused()) {
+      return;
+    }
     enqueueLoad(async (loadedGames) => {
       const nextGames = await gameStore.listGames(PAGE_SIZE, loadedGames.at(-1));
       return nextGames.length > 0 ? [...loadedGames, ...nextGames] : loadedGames;

@@ -152,6 +152,17 @@ describe("paging", () => {
     expect(getButton("Game 25")).toBeOnTheScreen();
   });
 
+  it("loads no page while another screen is shown", async () => {
+    const { gameStore } = await launchApp({ games: buildGames(25) });
+    const firstCard = getButton("Game 1");
+    await pressButton("Settings");
+    const listGames = jest.spyOn(gameStore, "listGames");
+
+    await scrollList(firstCard, 14);
+
+    expect(listGames).not.toHaveBeenCalled();
+  });
+
   it("keeps the loaded pages after a visit to another screen", async () => {
     await launchApp({ games: buildGames(25) });
     await scrollList(getButton("Game 1"), 14);
