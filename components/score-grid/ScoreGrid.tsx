@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { type ReactNode, useDeferredValue, useEffect } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { GRID_LABEL_WIDTH, GRID_ROW_HEIGHT } from "../../constants/spacing";
 import { useGame, useGameState } from "../../contexts/GameContext";
@@ -27,11 +27,15 @@ export function ScoreGrid({ width }: { width: number }): ReactNode {
   );
   const handleCellPress = useCellPressHandler();
   const { scrollViewProps, scrollToRange } = useScrollIntoView();
+  const windowHeight = useWindowDimensions().height;
 
   const summary = summarizeGame(game);
   const rows = getGridRows(game, outdatedGame ? getChangedCells(game, outdatedGame) : []);
   const cellWidth = (width - GRID_LABEL_WIDTH) / game.players.length;
   const focusedTurn = getTurnCount(summary);
+  // The rows below the window render in a second pass, so that they do not delay opening a game.
+  const visibleRowCount = Math.max(focusedTurn + 1, Math.ceil(windowHeight / GRID_ROW_HEIGHT));
+  const rowCount = useDeferredValue(MAX_TURN_COUNT, visibleRowCount);
   const activeColumnStyle = {
     left: GRID_LABEL_WIDTH + game.activeSeat * cellWidth,
     width: cellWidth,
@@ -49,7 +53,7 @@ export function ScoreGrid({ width }: { width: number }): ReactNode {
         {game.status === "in_progress" && <View style={[styles.activeColumn, activeColumnStyle]} />}
         <NamesRow players={game.players} />
         <ScrollView {...scrollViewProps}>
-          {rows.map((cells, rowIndex) => (
+          {rows.slice(0, rowCount).map((cells, rowIndex) => (
             <TurnRow
               key={rowIndex}
               cells={cells}
