@@ -17,10 +17,10 @@ export type WordLookup = DictionaryEntry & {
   prefixMatches: string[];
 };
 
-export type EntryGroup = { letter: string; entries: DictionaryEntry[] };
+export type DictionaryEntryGroup = { letter: string; entries: DictionaryEntry[] };
 
 /** Returns one group for each uppercase first letter, in the order of `entries`. */
-export function groupByFirstLetter(entries: DictionaryEntry[]): EntryGroup[] {
+export function groupDictionaryEntries(entries: DictionaryEntry[]): DictionaryEntryGroup[] {
   const firstLetters = new Set(entries.map(({ word }) => word[0]));
   return [...firstLetters].map((letter) => ({
     letter: letter.toUpperCase(),

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { enterPoints, lookUpWord, typeMainWord } from "./support/actions";
+import { enterPoints, typeLookupWord, typeMainWord } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import { getButton, getGameCards, getText, getTextbox } from "./support/locators";
 import {
@@ -24,7 +24,7 @@ function recordDictionaryRequests(page: Page) {
 
 async function importDictionary(page: Page) {
   await page.goto("/dictionary");
-  await lookUpWord(page, "cat");
+  await typeLookupWord(page, "cat");
   await getText(page, "Valid").waitFor();
   await getButton(page, "Clear text").click();
 }
@@ -44,7 +44,7 @@ test("a reload reuses the imported database", async ({ page }) => {
   const requestUrls = recordDictionaryRequests(page);
 
   await reloadApp(page);
-  await lookUpWord(page, "QUIZ");
+  await typeLookupWord(page, "QUIZ");
 
   await expect(getText(page, "Valid")).toBeVisible();
   expect(requestUrls).toEqual([]);
@@ -58,7 +58,7 @@ for (const { word, expectedVerdict } of [
     await importDictionary(page);
     await context.setOffline(true);
 
-    await lookUpWord(page, word);
+    await typeLookupWord(page, word);
 
     await expect(getText(page, expectedVerdict)).toBeVisible();
   });
@@ -68,7 +68,7 @@ test("a failed import shows an error instead of a verdict", async ({ page }) => 
   await failDictionaryImport(page);
   await page.goto("/dictionary");
 
-  await lookUpWord(page, "QUIZ");
+  await typeLookupWord(page, "QUIZ");
 
   await expect(page.getByRole("alert")).toHaveText("Couldn’t open the dictionary");
   await expect(getText(page, "Not found")).toBeHidden();
@@ -77,7 +77,7 @@ test("a failed import shows an error instead of a verdict", async ({ page }) => 
 test("Retry after a failed import shows the verdict", async ({ context, page }) => {
   await failDictionaryImport(page);
   await page.goto("/dictionary");
-  await lookUpWord(page, "QUIZ");
+  await typeLookupWord(page, "QUIZ");
   await getButton(page, "Retry").waitFor();
   await context.unroute(DICTIONARY_URL_PATTERN);
 

@@ -4,7 +4,7 @@ import {
   challengePlay,
   enterPoints,
   fillRacks,
-  lookUpWord,
+  typeLookupWord,
   openKeypad,
   selectMenuItem,
   typeMainWord,
@@ -76,7 +76,7 @@ const OPENERS_BY_SCREEN_NAME: Record<string, (page: Page) => Promise<void>> = {
   },
   "a lookup": async (page) => {
     await page.goto("/dictionary");
-    await lookUpWord(page, "acknowledgment");
+    await typeLookupWord(page, "acknowledgment");
     await getButton(page, "acknowledgments").waitFor();
   },
   "a challenge": async (page) => {

@@ -16,10 +16,10 @@ const SELECT_PREFIX_MATCHES = `
   WHERE word > ? AND word < ? AND word NOT IN vulgar_words
   ORDER BY word LIMIT ${MAX_PREFIX_MATCH_COUNT}`;
 
-type WordRow = { word: string };
+type HeadwordRow = { word: string };
 
 /** A word without a definition has one row, in which every other column is null. */
-type SenseRow = WordRow & {
+type SenseRow = HeadwordRow & {
   partOfSpeech: string | null;
   meaning: string | null;
   relation: string | null;
@@ -37,12 +37,12 @@ function convertRowsToSenses(rows: SenseRow[]): WordSense[] {
 }
 
 export function createSqliteDictionaryStore(database: SqlDatabase): DictionaryStore {
-  async function lookUpWord(word: string): Promise<WordLookup> {
+  async function queryWord(word: string): Promise<WordLookup> {
     const [senseRows, matchRows] = await Promise.all([
       database.getAllAsync<SenseRow>(`${SELECT_SENSES} WHERE word = ? ORDER BY sense_number`, [
         word,
       ]),
-      database.getAllAsync<WordRow>(SELECT_PREFIX_MATCHES, [word, word + PREFIX_UPPER_BOUND]),
+      database.getAllAsync<HeadwordRow>(SELECT_PREFIX_MATCHES, [word, word + PREFIX_UPPER_BOUND]),
     ]);
     return {
       word,
@@ -54,7 +54,7 @@ export function createSqliteDictionaryStore(database: SqlDatabase): DictionarySt
 
   async function findInvalidWords(words: string[]): Promise<string[]> {
     const placeholders = words.map(() => "?").join(", ");
-    const rows = await database.getAllAsync<WordRow>(
+    const rows = await database.getAllAsync<HeadwordRow>(
       `SELECT word FROM words WHERE word IN (${placeholders})`,
       words,
     );
@@ -74,5 +74,5 @@ export function createSqliteDictionaryStore(database: SqlDatabase): DictionarySt
     }));
   }
 
-  return { lookUpWord, findInvalidWords, listTwoLetterWords };
+  return { queryWord, findInvalidWords, listTwoLetterWords };
 }

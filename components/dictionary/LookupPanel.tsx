@@ -10,7 +10,7 @@ import type { DictionaryStore } from "../../storage/dictionaryStore";
 import { Card } from "../card/Card";
 import { Divider } from "../card/Divider";
 import { RowGroup } from "../card/RowGroup";
-import { WordTiles } from "../letter-tile/WordTiles";
+import { TiledWord } from "../letter-tile/TiledWord";
 import { ActionRow } from "../list-row/ActionRow";
 import { AppText } from "../text/AppText";
 import { ErrorText } from "../text/ErrorText";
@@ -39,7 +39,7 @@ export function LookupPanel({
   // The query also runs without a word, so that the import starts while the user is typing.
   const result = useDictionaryQuery(
     useCallback(
-      async (store: DictionaryStore) => (error ? null : store.lookUpWord(word)),
+      async (store: DictionaryStore) => (error ? null : store.queryWord(word)),
       [word, error],
     ),
   );
@@ -56,7 +56,7 @@ export function LookupPanel({
       />
       {error === null && (
         <Card>
-          <WordTiles word={word} maxTileSize={56} availableWidth={columnWidth - 2 * GUTTER} />
+          <TiledWord word={word} maxTileSize={56} availableWidth={columnWidth - 2 * GUTTER} />
           {result.status !== "ready" && <DictionaryStatus result={result} />}
           {lookup && <Verdict isValid={lookup.isValid} subject={word} />}
           {lookup && <Definition lookup={lookup} />}
@@ -71,7 +71,7 @@ export function LookupPanel({
           <RowGroup>
             <ActionRow
               label="Two-letter words"
-              leading={<WordTiles word="qi" maxTileSize={34} />}
+              leading={<TiledWord word="qi" maxTileSize={34} />}
               hasChevron
               onPress={onOpenTwoLetterWords}
             />

@@ -7,7 +7,7 @@ import { useInvalidWords } from "../../hooks/useInvalidWords";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { Button } from "../button/Button";
 import { Card } from "../card/Card";
-import { WordTiles } from "../letter-tile/WordTiles";
+import { TiledWord } from "../letter-tile/TiledWord";
 import { ScrollIntoView } from "../scroll-column/ScrollIntoView";
 import { ErrorText } from "../text/ErrorText";
 import { DictionaryStatus } from "./DictionaryStatus";
@@ -20,7 +20,7 @@ export function PlayVerdict({ words }: { words: string[] }): ReactNode {
   return (
     <Card>
       {words.map((word, index) => (
-        <WordTiles
+        <TiledWord
           key={index}
           word={word}
           maxTileSize={42}

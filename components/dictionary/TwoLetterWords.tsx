@@ -3,22 +3,22 @@ import { View } from "react-native";
 
 import {
   type DictionaryEntry,
-  type EntryGroup,
-  groupByFirstLetter,
+  type DictionaryEntryGroup,
+  groupDictionaryEntries,
 } from "../../domain/dictionaryEntry";
 import { useDictionaryQuery } from "../../hooks/useDictionaryQuery";
 import type { DictionaryStore } from "../../storage/dictionaryStore";
 import { CardList } from "../card/CardList";
 import { RowGroup } from "../card/RowGroup";
 import { Section } from "../card/Section";
-import { WordTiles } from "../letter-tile/WordTiles";
+import { TiledWord } from "../letter-tile/TiledWord";
 import { rowStyles } from "../list-row/rowStyles";
 import { LoadFailure } from "../status/LoadFailure";
 import { DictionaryStatus } from "./DictionaryStatus";
 import { SenseList } from "./SenseList";
 
-async function loadGroups(store: DictionaryStore): Promise<EntryGroup[]> {
-  return groupByFirstLetter(await store.listTwoLetterWords());
+async function loadGroups(store: DictionaryStore): Promise<DictionaryEntryGroup[]> {
+  return groupDictionaryEntries(await store.listTwoLetterWords());
 }
 
 export function TwoLetterWords(): ReactNode {
@@ -34,7 +34,7 @@ export function TwoLetterWords(): ReactNode {
   );
 }
 
-function renderGroup({ letter, entries }: EntryGroup): ReactNode {
+function renderGroup({ letter, entries }: DictionaryEntryGroup): ReactNode {
   return (
     <Section title={letter}>
       <RowGroup>{entries.map(renderEntry)}</RowGroup>
@@ -51,7 +51,7 @@ function renderEntry({ word, senses }: DictionaryEntry): ReactNode {
       aria-label={`${word.toUpperCase()}, ${senseTexts.join(" ")}`}
       style={rowStyles.row}
     >
-      <WordTiles word={word} maxTileSize={32} />
+      <TiledWord word={word} maxTileSize={32} />
       <View style={rowStyles.label}>
         <SenseList senses={senses} />
       </View>

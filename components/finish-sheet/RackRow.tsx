@@ -9,7 +9,7 @@ import type { Standing } from "../../domain/standings";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { TextField, type TextFieldProps } from "../form/TextField";
 import { PlayerTile } from "../letter-tile/PlayerTile";
-import { fitsOneTileRow, WordTiles } from "../letter-tile/WordTiles";
+import { fitsOneTileRow, TiledWord } from "../letter-tile/TiledWord";
 import { AppText } from "../text/AppText";
 import { ErrorText } from "../text/ErrorText";
 import { FittedNumber } from "../text/FittedNumber";
@@ -61,7 +61,7 @@ export function RackRow({
           />
           {showsTiles && (
             <View style={[fieldStyle, styles.tiles]}>
-              <WordTiles word={rack} maxTileSize={34} availableWidth={tilesWidth} />
+              <TiledWord word={rack} maxTileSize={34} availableWidth={tilesWidth} />
             </View>
           )}
         </View>

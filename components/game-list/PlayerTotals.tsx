@@ -12,8 +12,8 @@ import { AppText } from "../text/AppText";
 import { FittedNumber } from "../text/FittedNumber";
 
 const TILE_SIZE = 30;
-const TILE_GAP = 6;
-const TILE_WIDTH_WITH_GAPS = TILE_SIZE + 2 * TILE_GAP;
+const PLAYER_GAP = 6;
+const TILE_WIDTH_WITH_GAPS = TILE_SIZE + 2 * PLAYER_GAP;
 const MIN_TOTAL_WIDTH = 34;
 const AVERAGE_LETTER_WIDTH = 8;
 /** A name that is truncated to this many letters is still recognizable. */
@@ -56,6 +56,6 @@ export function PlayerTotals({ game }: { game: GameSummary }): ReactNode {
 
 const styles = StyleSheet.create({
   players: { flexDirection: "row", flexWrap: "wrap", rowGap: SMALL_GAP },
-  player: { flexDirection: "row", alignItems: "center", gap: TILE_GAP, paddingRight: TILE_GAP },
+  player: { flexDirection: "row", alignItems: "center", gap: PLAYER_GAP, paddingRight: PLAYER_GAP },
   flexible: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { GAP, GUTTER } from "../../constants/spacing";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { Button } from "../button/Button";
 import { GradientCard } from "../card/GradientCard";
-import { WordTiles } from "../letter-tile/WordTiles";
+import { TiledWord } from "../letter-tile/TiledWord";
 import { AppText } from "../text/AppText";
 
 type StatusMessageProps = {
@@ -27,7 +27,7 @@ export function StatusMessage({
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <GradientCard style={!isShort && styles.illustration}>
-        <WordTiles
+        <TiledWord
           word={tileWord}
           maxTileSize={isShort ? 40 : 58}
           availableWidth={columnWidth - 4 * GAP}

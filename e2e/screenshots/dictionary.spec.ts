@@ -1,4 +1,4 @@
-import { challengePlay, lookUpWord } from "../support/actions";
+import { challengePlay, typeLookupWord } from "../support/actions";
 import { expect, test } from "../support/fixtures";
 import { getButton, getLabeled, getRadio, getText } from "../support/locators";
 import { blockDictionaryImport, failDictionaryImport, openSampleGame } from "../support/preview";
@@ -6,7 +6,7 @@ import { captureState } from "./captureState";
 
 test("dictionary-empty", async ({ page }) => {
   await page.goto("/dictionary");
-  await lookUpWord(page, "quiz");
+  await typeLookupWord(page, "quiz");
   await getText(page, "Valid").waitFor();
   await getButton(page, "Clear text").click();
   await expect(getText(page, "Type at least 2 letters.")).toBeVisible();
@@ -16,35 +16,35 @@ test("dictionary-empty", async ({ page }) => {
 test("dictionary-loading", async ({ page }) => {
   await blockDictionaryImport(page);
   await page.goto("/dictionary");
-  await lookUpWord(page, "quiz");
+  await typeLookupWord(page, "quiz");
   await expect(getText(page, "Getting the dictionary ready…")).toBeVisible();
   await captureState(page);
 });
 
 test("dictionary-valid", async ({ page }) => {
   await page.goto("/dictionary");
-  await lookUpWord(page, "quiz");
+  await typeLookupWord(page, "quiz");
   await expect(getText(page, "Valid")).toBeVisible();
   await captureState(page);
 });
 
 test("dictionary-not-found", async ({ page }) => {
   await page.goto("/dictionary");
-  await lookUpWord(page, "qzx");
+  await typeLookupWord(page, "qzx");
   await expect(getText(page, "Not found")).toBeVisible();
   await captureState(page);
 });
 
 test("dictionary-extreme", async ({ page }) => {
   await page.goto("/dictionary");
-  await lookUpWord(page, "acknowledgments");
+  await typeLookupWord(page, "acknowledgments");
   await expect(getText(page, "Valid")).toBeVisible();
   await captureState(page);
 });
 
 test("dictionary-too-long", async ({ page }) => {
   await page.goto("/dictionary");
-  await lookUpWord(page, "misunderstandings");
+  await typeLookupWord(page, "misunderstandings");
   await expect(getText(page, "A word has at most 15 letters.")).toBeVisible();
   await captureState(page);
 });
@@ -52,7 +52,7 @@ test("dictionary-too-long", async ({ page }) => {
 test("dictionary-failed", async ({ page }) => {
   await failDictionaryImport(page);
   await page.goto("/dictionary");
-  await lookUpWord(page, "quiz");
+  await typeLookupWord(page, "quiz");
   await expect(getButton(page, "Retry")).toBeVisible();
   await captureState(page);
 });
@@ -60,7 +60,7 @@ test("dictionary-failed", async ({ page }) => {
 test("dictionary-sheet", async ({ page }) => {
   await openSampleGame(page);
   await getButton(page, "Dictionary").click();
-  await lookUpWord(page, "geese");
+  await typeLookupWord(page, "geese");
   await expect(getText(page, "Valid")).toBeVisible();
   await captureState(page);
 });

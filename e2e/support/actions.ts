@@ -48,7 +48,7 @@ export async function fillRacks(page: Page, racks: string[]) {
   }
 }
 
-export async function lookUpWord(page: Page, word: string) {
+export async function typeLookupWord(page: Page, word: string) {
   await getTextbox(page, "Check a word").fill(word);
 }
 

@@ -17,7 +17,7 @@ type ImageDefinition = {
   layers: string[];
 };
 
-const CANVAS_SIZE = 1024;
+const VIEW_BOX_SIZE = 1024;
 
 /** An adaptive icon layer is 108 dp wide, which is 432 pixels at the highest density. */
 const ADAPTIVE_LAYER_SIZE = 432;
@@ -56,7 +56,7 @@ export const IMAGES = {
 
 export function renderPng({ size, hasAlpha, layers }: ImageDefinition): Promise<Buffer> {
   const svg = `
-    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}"
+    <svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}"
       color-interpolation-filters="sRGB">
       ${layers.join("")}
     </svg>`;
@@ -68,6 +68,6 @@ export function renderPng({ size, hasAlpha, layers }: ImageDefinition): Promise<
 }
 
 function scaleToSafeZone(elements: string): string {
-  const offset = (CANVAS_SIZE * (1 - SAFE_ZONE_SCALE)) / 2;
+  const offset = (VIEW_BOX_SIZE * (1 - SAFE_ZONE_SCALE)) / 2;
   return `<g transform="translate(${offset} ${offset}) scale(${SAFE_ZONE_SCALE})">${elements}</g>`;
 }

@@ -13,7 +13,7 @@ afterAll(() => {
 });
 
 async function getDefinition(word: string) {
-  const { senses } = await store.lookUpWord(word);
+  const { senses } = await store.queryWord(word);
   return senses.map((sense) => sense.text).join("\n");
 }
 
@@ -21,14 +21,14 @@ describe("verdicts", () => {
   it.each("quiz qi za ok ew ab hm bro emoji sudoku vlog cafe color colour geese".split(" "))(
     "accepts %s",
     async (word) => {
-      expect((await store.lookUpWord(word)).isValid).toBe(true);
+      expect((await store.queryWord(word)).isValid).toBe(true);
     },
   );
 
   it.each("qzx london nasa etc kcal kb bs bern sophia hences wop".split(" "))(
     "rejects %s",
     async (word) => {
-      expect((await store.lookUpWord(word)).isValid).toBe(false);
+      expect((await store.queryWord(word)).isValid).toBe(false);
     },
   );
 
@@ -43,20 +43,20 @@ describe("verdicts", () => {
     ["bonjour", "a foreign word"],
     ["mohicans", "a name"],
   ])("rejects %s, which is %s", async (word) => {
-    expect((await store.lookUpWord(word)).isValid).toBe(false);
+    expect((await store.queryWord(word)).isValid).toBe(false);
   });
 
   it.each(["stoped", "dieing", "belive", "calender", "miniscule"])(
     "accepts %s, which resembles a misspelling",
     async (word) => {
-      expect((await store.lookUpWord(word)).isValid).toBe(true);
+      expect((await store.queryWord(word)).isValid).toBe(true);
     },
   );
 
   it.each(["quizzes", "acquitted", "podcasted", "laybys", "yappiest"])(
     "accepts the inflection %s",
     async (word) => {
-      expect((await store.lookUpWord(word)).isValid).toBe(true);
+      expect((await store.queryWord(word)).isValid).toBe(true);
     },
   );
 });

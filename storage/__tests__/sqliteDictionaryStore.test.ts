@@ -19,26 +19,26 @@ async function explainStatements(action: (explainedStore: DictionaryStore) => Pr
   return plans.map((rows) => rows.map((row) => row.detail).join("\n"));
 }
 
-describe("lookUpWord", () => {
+describe("queryWord", () => {
   it("returns each sense as a sentence with its part of speech", async () => {
-    expect((await store.lookUpWord("ax")).senses).toEqual([
+    expect((await store.queryWord("ax")).senses).toEqual([
       { partOfSpeech: "noun", text: "A tool with a heavy blade for chopping wood." },
       { partOfSpeech: "verb", text: "To chop, cancel or dismiss." },
     ]);
   });
 
   it("names the base word of an inflection and gives its meaning", async () => {
-    expect((await store.lookUpWord("zas")).senses).toEqual([
+    expect((await store.queryWord("zas")).senses).toEqual([
       { partOfSpeech: "noun", text: "Plural of za: pizza (slang)." },
     ]);
   });
 
   it("accepts a word that has no definition", async () => {
-    expect(await store.lookUpWord("polyphloisbic")).toMatchObject({ isValid: true, senses: [] });
+    expect(await store.queryWord("polyphloisbic")).toMatchObject({ isValid: true, senses: [] });
   });
 
   it("returns an empty result for an unknown word", async () => {
-    expect(await store.lookUpWord("qzx")).toEqual({
+    expect(await store.queryWord("qzx")).toEqual({
       word: "qzx",
       isValid: false,
       senses: [],
@@ -47,7 +47,7 @@ describe("lookUpWord", () => {
   });
 
   it("returns the prefix matches of an unknown word in alphabetical order", async () => {
-    expect((await store.lookUpWord("qaw")).prefixMatches).toEqual([
+    expect((await store.queryWord("qaw")).prefixMatches).toEqual([
       "qawwal",
       "qawwali",
       "qawwalis",
@@ -56,23 +56,23 @@ describe("lookUpWord", () => {
   });
 
   it("omits the word itself from its prefix matches", async () => {
-    expect((await store.lookUpWord("qawwali")).prefixMatches).toEqual(["qawwalis"]);
+    expect((await store.queryWord("qawwali")).prefixMatches).toEqual(["qawwalis"]);
   });
 
   it("includes a match that continues with z", async () => {
-    expect((await store.lookUpWord("quiz")).prefixMatches).toContain("quizzed");
+    expect((await store.queryWord("quiz")).prefixMatches).toContain("quizzed");
   });
 
   it("returns at most 20 prefix matches", async () => {
-    expect((await store.lookUpWord("re")).prefixMatches).toHaveLength(20);
+    expect((await store.queryWord("re")).prefixMatches).toHaveLength(20);
   });
 
   it("accepts a vulgar word", async () => {
-    expect((await store.lookUpWord("shit")).isValid).toBe(true);
+    expect((await store.queryWord("shit")).isValid).toBe(true);
   });
 
   it("omits vulgar words from the prefix matches", async () => {
-    expect((await store.lookUpWord("bullshi")).prefixMatches).toEqual([]);
+    expect((await store.queryWord("bullshi")).prefixMatches).toEqual([]);
   });
 });
 
@@ -110,7 +110,7 @@ describe("listTwoLetterWords", () => {
 
 describe("query plans", () => {
   it("looks up a word with one key search and one range search", async () => {
-    expect(await explainStatements(({ lookUpWord }) => lookUpWord("quiz"))).toEqual([
+    expect(await explainStatements(({ queryWord }) => queryWord("quiz"))).toEqual([
       expect.stringContaining("SEARCH words USING PRIMARY KEY (word=?)"),
       expect.stringContaining("SEARCH words USING PRIMARY KEY (word>? AND word<?)"),
     ]);
@@ -129,7 +129,7 @@ describe("query plans", () => {
   });
 
   it("scans no table in a lookup", async () => {
-    const plans = await explainStatements(({ lookUpWord }) => lookUpWord("quiz"));
+    const plans = await explainStatements(({ queryWord }) => queryWord("quiz"));
     expect(plans.join("\n")).not.toContain("SCAN");
   });
 });

@@ -132,7 +132,7 @@ describe("a slow answer", () => {
   it("does not leave the previous verdict under the new word", async () => {
     const store = await launchWithStoreCopy();
     await fillField("Check a word", "quiz");
-    suspendCalls(store, "lookUpWord");
+    suspendCalls(store, "queryWord");
 
     await fillField("Check a word", "quizx");
 
@@ -141,9 +141,9 @@ describe("a slow answer", () => {
 
   it("never appears under a newer query", async () => {
     const store = await launchWithStoreCopy();
-    const resumeLookup = suspendCalls(store, "lookUpWord");
+    const resumeLookup = suspendCalls(store, "queryWord");
     await fillField("Check a word", "qzx");
-    store.lookUpWord = dictionaryStore.lookUpWord;
+    store.queryWord = dictionaryStore.queryWord;
     await fillField("Check a word", "quiz");
 
     await resumeLookup();
