@@ -5,7 +5,7 @@ import type { SqlDatabase } from "../storage/sqlDatabase";
 
 const PLAYER_NAMES = ["Ana", "Ben", "Cy", "Dee", "Grandma", "Zoë"];
 const TITLES = ["Sunday game", "", "Cabin weekend", "Club night", "", "Rainy afternoon", ""];
-const PLAYER_COUNTS = [3, 2, 4, 2];
+const PLAYER_COUNT_CYCLE = [3, 2, 4, 2];
 const RACKS = ["VI", "XE", "AEU", "Q", "NT?", "OO"];
 const INSERT_BATCH_SIZE = 200;
 const MINUTE_MS = 60_000;
@@ -24,7 +24,7 @@ function createRandomGenerator(seed: number): GetRandomInteger {
 /** Game 0 is the most recent. Every tenth game is in progress. */
 function createSampleGame(index: number, getRandomInteger: GetRandomInteger): Game {
   const id = `sample-${index + 1}`;
-  const playerCount = PLAYER_COUNTS[index % PLAYER_COUNTS.length];
+  const playerCount = PLAYER_COUNT_CYCLE[index % PLAYER_COUNT_CYCLE.length];
   const nameOffset = index === 0 ? 0 : getRandomInteger(PLAYER_NAMES.length);
   const playerNames = [...PLAYER_NAMES, ...PLAYER_NAMES].slice(nameOffset).slice(0, playerCount);
   const timestamp = new Date(Date.now() - (2 + index * 1500) * MINUTE_MS).toISOString();

@@ -65,7 +65,7 @@ export function describeGameStatus(game: Game, isTimerExpired: boolean): string 
 }
 
 /** Returns "Ana 212, Ben 198", in seat order. */
-export function listTotals(summary: GameSummary): string {
+export function formatTotals(summary: GameSummary): string {
   return getStandings(summary)
     .map(({ name, total }) => `${name} ${formatPoints(total)}`)
     .join(", ");
@@ -77,7 +77,7 @@ export function describeTotal({ name, total }: Standing): string {
 }
 
 /** Returns "Leads", "Winner", "Tied" or "49 behind", or "" before the first entry. */
-export function describePosition(summary: GameSummary, seat: number): string {
+export function describeStanding(summary: GameSummary, seat: number): string {
   const standings = getStandings(summary);
   const leaderCount = standings.filter(({ isLeader }) => isLeader).length;
   if (leaderCount === 0) {
@@ -93,7 +93,7 @@ export function describePosition(summary: GameSummary, seat: number): string {
 }
 
 /** Returns "Best turn 86 (QUAKE) · Average 27.5". The word appears only if one was stored. */
-export function describeEntries(game: Game, seat: number): string {
+export function describeEntryStatistics(game: Game, seat: number): string {
   const player = summarizeGame(game).players[seat];
   const average = getAverageEntryPoints(player);
   if (player.bestEntryPoints === null || average === null) {

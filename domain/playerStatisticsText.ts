@@ -32,7 +32,7 @@ export function getScoreStatistics(player: PlayerStatistics): Statistic[] {
 }
 
 /** Returns "Games 21, Wins 12, Ties 1". */
-export function listStatistics(statistics: Statistic[]): string {
+export function formatStatistics(statistics: Statistic[]): string {
   return statistics.map(({ label, value }) => `${label} ${value}`).join(", ");
 }
 

@@ -1,10 +1,10 @@
 import { type GameSummary, getTurnCount } from "./gameSummary";
-import { getDisplayTitle, listTotals } from "./gameText";
+import { getDisplayTitle, formatTotals } from "./gameText";
 import type { ScoreTable, ScoreTableRow } from "./scoreTable";
 
 /** Returns "Sunday game — Turn 7: Ana 212, Ben 198". */
 export function formatScoreMessage(summary: GameSummary): string {
-  return `${getDisplayTitle(summary)} — Turn ${getTurnCount(summary)}: ${listTotals(summary)}`;
+  return `${getDisplayTitle(summary)} — Turn ${getTurnCount(summary)}: ${formatTotals(summary)}`;
 }
 
 export function formatMailSubject({ title, date }: ScoreTable): string {

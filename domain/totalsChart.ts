@@ -1,7 +1,7 @@
 import { getEntryMatrix } from "./entries";
 import type { Game } from "./game";
 import { summarizeGame } from "./gameSummary";
-import { describeOutcome, listTotals } from "./gameText";
+import { describeOutcome, formatTotals } from "./gameText";
 import { formatCount } from "./numbers";
 import { getAppliedAdjustments, getTotals } from "./standings";
 
@@ -52,7 +52,7 @@ export function getTotalsChartData(game: Game): TotalsChartData {
 
   const minTotal = Math.min(...series.flat());
   const maxTotal = Math.max(...series.flat(), minTotal + MIN_TOTAL_RANGE);
-  const totalsText = listTotals(summary);
+  const totalsText = formatTotals(summary);
   const turnsText = formatCount(lastTurn, "turn");
   return {
     series,

@@ -55,6 +55,6 @@ export function parseWordList(text: string): { words: string[]; errorMessage: st
 }
 
 /** Returns the distinct `words` in uppercase: "QUAKE, HE". */
-export function listWords(words: string[]): string {
+export function formatWords(words: string[]): string {
   return [...new Set(words)].join(", ").toUpperCase();
 }

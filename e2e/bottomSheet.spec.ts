@@ -1,4 +1,4 @@
-import { openKeypad, pressKeys } from "./support/actions";
+import { openEntrySheet, pressKeys } from "./support/actions";
 import { finishAnimations } from "./support/clock";
 import { expect, test } from "./support/fixtures";
 import { dragByTouch } from "./support/gestures";
@@ -8,7 +8,7 @@ import { openEmptyGame } from "./support/preview";
 test.beforeEach(async ({ page }) => {
   await page.clock.install();
   await openEmptyGame(page);
-  await openKeypad(page);
+  await openEntrySheet(page);
   await pressKeys(page, ["2", "4"]);
   await finishAnimations(page);
 });
@@ -31,7 +31,7 @@ test("a sheet that was dragged closed opens fully the next time", async ({ page 
   await dragByTouch(getButton(page, "Close"), { x: 0, y: 200 });
   await getSheet(page).waitFor({ state: "hidden" });
 
-  await openKeypad(page);
+  await openEntrySheet(page);
 
   await expect(getButton(page, "Done")).toBeInViewport({ ratio: 1 });
 });

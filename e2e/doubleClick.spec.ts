@@ -1,4 +1,4 @@
-import { enterPoints, openKeypad, pressKeys, selectMenuItem } from "./support/actions";
+import { enterPoints, openEntrySheet, pressKeys, selectMenuItem } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import { doubleClick } from "./support/gestures";
 import { getButton, getGameCards, getHeading, getSheet, getTextbox } from "./support/locators";
@@ -53,7 +53,7 @@ test("a double click on a cell leaves the keypad open", async ({ page }) => {
 
 test("a double click on Done saves one entry", async ({ page }) => {
   await openEmptyGame(page);
-  await openKeypad(page);
+  await openEntrySheet(page);
   await pressKeys(page, ["2", "4"]);
 
   await doubleClick(getButton(page, "Done"));
@@ -64,7 +64,7 @@ test("a double click on Done saves one entry", async ({ page }) => {
 
 test("a double click on Pass passes for one player", async ({ page }) => {
   await openEmptyGame(page);
-  await openKeypad(page);
+  await openEntrySheet(page);
 
   await doubleClick(getButton(page, "Pass"));
 

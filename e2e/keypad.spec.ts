@@ -1,4 +1,4 @@
-import { openKeypad } from "./support/actions";
+import { openEntrySheet } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 import { getCenter } from "./support/gestures";
 import { getButton, getLabeled } from "./support/locators";
@@ -6,7 +6,7 @@ import { openEmptyGame } from "./support/preview";
 
 test.beforeEach(async ({ page }) => {
   await openEmptyGame(page);
-  await openKeypad(page);
+  await openEntrySheet(page);
 });
 
 test("a triple click on a digit types it three times", async ({ page }) => {

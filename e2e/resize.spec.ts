@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { openKeypad, pressKeys, typeMainWord } from "./support/actions";
+import { openEntrySheet, pressKeys, typeMainWord } from "./support/actions";
 import { runTimer } from "./support/clock";
 import { expect, test } from "./support/fixtures";
 import { getButton, getText, getTextbox } from "./support/locators";
@@ -29,7 +29,7 @@ test("a timer keeps running when the window changes to the tablet layout", async
 
 test("a rotation keeps a half-typed value", async ({ page }) => {
   await openEdgeCaseGame(page, "timer-off");
-  await openKeypad(page);
+  await openEntrySheet(page);
   await pressKeys(page, ["2"]);
 
   await rotatePhone(page);

@@ -5,7 +5,7 @@ import {
   enterPoints,
   fillRacks,
   typeLookupWord,
-  openKeypad,
+  openEntrySheet,
   selectMenuItem,
   typeMainWord,
 } from "./support/actions";
@@ -45,7 +45,7 @@ const OPENERS_BY_SCREEN_NAME: Record<string, (page: Page) => Promise<void>> = {
   },
   "the keypad": async (page) => {
     await openEdgeCaseGame(page, "almost-full");
-    await openKeypad(page);
+    await openEntrySheet(page);
     await getRadio(page, "Points").click();
   },
   "the calculator with a 15-letter word": async (page) => {

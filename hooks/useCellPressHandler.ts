@@ -15,7 +15,7 @@ const REOPEN_CONFIRMATION: Confirmation = {
   isDestructive: false,
 };
 
-/** Returns a handler that opens the keypad for a cell, or offers to reopen a finished game. */
+/** Returns a handler that opens a cell's entry sheet, or offers to reopen a finished game. */
 export function useCellPressHandler(): (cell: Cell) => void {
   const { status } = useGame();
   const { openSheet } = useSheetControls();
@@ -23,7 +23,10 @@ export function useCellPressHandler(): (cell: Cell) => void {
   const reopenGame = useReopenGame();
 
   // A stable identity keeps the memoized rows from rendering.
-  const openKeypad = useCallback((cell: Cell) => openSheet({ name: "entry", cell }), [openSheet]);
+  const openEntrySheet = useCallback(
+    (cell: Cell) => openSheet({ name: "entry", cell }),
+    [openSheet],
+  );
 
   const offerToReopen = useExclusiveAction(async () => {
     if (await confirmAction(REOPEN_CONFIRMATION)) {
@@ -31,5 +34,5 @@ export function useCellPressHandler(): (cell: Cell) => void {
     }
   });
 
-  return status === "finished" ? offerToReopen : openKeypad;
+  return status === "finished" ? offerToReopen : openEntrySheet;
 }

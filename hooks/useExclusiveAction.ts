@@ -1,9 +1,9 @@
 import { useRef } from "react";
 
 /** Wraps `action` so that a call made while an earlier one is pending is ignored. */
-export function useExclusiveAction<Parameters extends unknown[]>(
-  action: (...parameters: Parameters) => Promise<void>,
-): (...parameters: Parameters) => void {
+export function useExclusiveAction<ActionParameters extends unknown[]>(
+  action: (...parameters: ActionParameters) => Promise<void>,
+): (...parameters: ActionParameters) => void {
   const isPendingRef = useRef(false);
   return (...parameters) => {
     if (isPendingRef.current) {

@@ -14,10 +14,10 @@ export async function composeMail(content: MailContent): Promise<ComposeResult> 
 }
 
 async function createComposerOptions(content: MailContent): Promise<MailComposerOptions> {
-  const { subject, htmlBody, textBody, printHtml } = content;
+  const { subject, htmlBody, textBody, attachmentHtml } = content;
   if (Platform.OS === "ios") {
     return { subject, body: htmlBody, isHtml: true };
   }
   // Android converts an HTML body with Html.fromHtml, which does not support tables.
-  return { subject, body: textBody, attachments: [await createPdfFile(printHtml)] };
+  return { subject, body: textBody, attachments: [await createPdfFile(attachmentHtml)] };
 }

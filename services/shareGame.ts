@@ -19,11 +19,11 @@ async function sendMail(game: Game, services: ShareServices): Promise<void> {
     subject: formatMailSubject(table),
     htmlBody: renderMailHtml(table),
     textBody: renderScoreTableText(table),
-    printHtml: renderPrintHtml(table),
+    attachmentHtml: renderPrintHtml(table),
   };
   if ((await services.composeMail(content)) === "unavailable") {
     showToast({ kind: "error", message: "Mail is not available" });
-    await services.sharePdf(content.printHtml);
+    await services.sharePdf(content.attachmentHtml);
   }
 }
 

@@ -8,7 +8,7 @@ export type MailContent = {
   /** Plain text: the body on Android, which drops tables from an HTML body. */
   textBody: string;
   /** A complete HTML document: attached as a PDF on Android. */
-  printHtml: string;
+  attachmentHtml: string;
 };
 
 /** The system dialogs that send a game out of the app. Cancelling a dialog never rejects. */

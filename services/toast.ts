@@ -2,13 +2,13 @@ import Toast from "react-native-toast-message";
 
 export const SAVE_ERROR_MESSAGE = "Couldn't save — try again";
 
-const NOTICE_DURATION_MS = 3000;
+const UNDO_DURATION_MS = 3000;
 const ERROR_DURATION_MS = 6000;
 
 export type ToastContent = { kind: "error" | "undo"; message: string; onRetry?: () => void };
 
 export function showToast(content: ToastContent): void {
-  const visibilityTime = content.kind === "error" ? ERROR_DURATION_MS : NOTICE_DURATION_MS;
+  const visibilityTime = content.kind === "error" ? ERROR_DURATION_MS : UNDO_DURATION_MS;
   Toast.show({ type: "notice", visibilityTime, props: content });
 }
 

@@ -16,7 +16,7 @@ import {
   describeWins,
   getOutcomeStatistics,
   getScoreStatistics,
-  listStatistics,
+  formatStatistics,
 } from "../../domain/playerStatisticsText";
 import { useCurrentTime } from "../../hooks/useCurrentTime";
 
@@ -40,7 +40,7 @@ export default function PlayerScreen(): ReactNode {
     <Screen>
       <ScreenHeader title={player.name} subtitle={describeWins(player)} />
       <ScrollColumn>
-        <Card accessible aria-label={listStatistics([...outcomeStatistics, ...scoreStatistics])}>
+        <Card accessible aria-label={formatStatistics([...outcomeStatistics, ...scoreStatistics])}>
           <StatisticGrid statistics={outcomeStatistics} />
           <Divider />
           <StatisticGrid statistics={scoreStatistics} />

@@ -15,31 +15,35 @@ const PREFERRED_HEIGHT = 760;
 export function DictionarySheet(): ReactNode {
   const { closeSheet } = useSheetControls();
   const dispatchTimer = useTimerDispatch();
-  const [showsWordList, setShowsWordList] = useState(false);
+  const [showsTwoLetterWords, setShowsTwoLetterWords] = useState(false);
 
   useEffect(() => {
-    if (!showsWordList) {
+    if (!showsTwoLetterWords) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      setShowsWordList(false);
+      setShowsTwoLetterWords(false);
       return true;
     });
     return () => subscription.remove();
-  }, [showsWordList]);
+  }, [showsTwoLetterWords]);
 
   const header = (
     <View style={styles.header}>
-      {showsWordList && (
-        <IconButton icon="back" accessibleName="Back" onPress={() => setShowsWordList(false)} />
+      {showsTwoLetterWords && (
+        <IconButton
+          icon="back"
+          accessibleName="Back"
+          onPress={() => setShowsTwoLetterWords(false)}
+        />
       )}
       <AppText
         role="heading"
-        variant={showsWordList ? "title" : "display"}
+        variant={showsTwoLetterWords ? "title" : "display"}
         numberOfLines={1}
         style={styles.flexible}
       >
-        {showsWordList ? "Two-letter words" : "Dictionary"}
+        {showsTwoLetterWords ? "Two-letter words" : "Dictionary"}
       </AppText>
       <IconButton icon="close" accessibleName="Close" onPress={closeSheet} />
     </View>
@@ -47,13 +51,13 @@ export function DictionarySheet(): ReactNode {
 
   return (
     <View style={styles.sheet}>
-      {showsWordList && header}
-      {showsWordList && <TwoLetterWords />}
+      {showsTwoLetterWords && header}
+      {showsTwoLetterWords && <TwoLetterWords />}
       {/* The panel stays mounted, so that its typed text is kept. */}
-      <View style={showsWordList ? styles.hidden : styles.flexible}>
+      <View style={showsTwoLetterWords ? styles.hidden : styles.flexible}>
         <DictionaryPanel
-          header={!showsWordList && header}
-          onOpenTwoLetterWords={() => setShowsWordList(true)}
+          header={!showsTwoLetterWords && header}
+          onOpenTwoLetterWords={() => setShowsTwoLetterWords(true)}
           onOpenChallenge={() => dispatchTimer("pause")}
         />
       </View>

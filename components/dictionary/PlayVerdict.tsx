@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { GAP, GUTTER } from "../../constants/spacing";
-import { listWords } from "../../domain/words";
+import { formatWords } from "../../domain/words";
 import { useInvalidWords } from "../../hooks/useInvalidWords";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { Button } from "../button/Button";
@@ -47,7 +47,7 @@ function VerdictDetails({ words, invalidWords }: VerdictDetailsProps): ReactNode
     <View style={styles.details}>
       <Verdict
         isValid={isValid}
-        subject={listWords(words)}
+        subject={formatWords(words)}
         label={isValid ? "Play is valid" : "Play is not valid"}
       />
       {!isValid && !isRevealed && (
@@ -60,7 +60,10 @@ function VerdictDetails({ words, invalidWords }: VerdictDetailsProps): ReactNode
         />
       )}
       {isRevealed && (
-        <ErrorText variant="title" isCentered>{`Not found: ${listWords(invalidWords)}`}</ErrorText>
+        <ErrorText
+          variant="title"
+          isCentered
+        >{`Not found: ${formatWords(invalidWords)}`}</ErrorText>
       )}
     </View>
   );

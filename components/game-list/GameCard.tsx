@@ -9,7 +9,7 @@ import {
   describeOutcome,
   describeTurnCount,
   getDisplayTitle,
-  listTotals,
+  formatTotals,
 } from "../../domain/gameText";
 import { Touchable } from "../button/Touchable";
 import { AppText } from "../text/AppText";
@@ -31,7 +31,7 @@ export function GameCard({ game, currentTime, ...touchableProps }: GameCardProps
 
   return (
     <Touchable
-      accessibleName={[title, statusText, listTotals(game), progressText, timeText].join(", ")}
+      accessibleName={[title, statusText, formatTotals(game), progressText, timeText].join(", ")}
       style={[styles.card, { backgroundColor: colors.cardBackground }]}
       pressedStyle={{ backgroundColor: colors.highlightBackground }}
       {...touchableProps}

@@ -8,7 +8,7 @@ import type { PlayerStatistics } from "../../domain/playerStatistics";
 import {
   describeWins,
   getScoreStatistics,
-  listStatistics,
+  formatStatistics,
 } from "../../domain/playerStatisticsText";
 import { Touchable } from "../button/Touchable";
 import { StatisticGrid } from "./StatisticGrid";
@@ -19,7 +19,7 @@ export function PlayerCard({ player }: { player: PlayerStatistics }): ReactNode 
   const statistics = getScoreStatistics(player);
   return (
     <Touchable
-      accessibleName={`${player.name}, ${describeWins(player)}, ${listStatistics(statistics)}`}
+      accessibleName={`${player.name}, ${describeWins(player)}, ${formatStatistics(statistics)}`}
       onPress={() => router.navigate(`/player-statistics/${player.id}`)}
       style={[styles.card, { backgroundColor: cardBackground }]}
     >

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { Game } from "../../domain/game";
 import { summarizeGame } from "../../domain/gameSummary";
-import { describeEntries, describeTotal } from "../../domain/gameText";
+import { describeEntryStatistics, describeTotal } from "../../domain/gameText";
 import { getStandings, sortByRank } from "../../domain/standings";
 import { RowGroup } from "../card/RowGroup";
 import { PlayerTile } from "../letter-tile/PlayerTile";
@@ -17,7 +17,7 @@ export function StandingsList({ game }: { game: Game }): ReactNode {
     <RowGroup>
       {sortByRank(getStandings(summarizeGame(game))).map((standing) => {
         const { seat, name, rank } = standing;
-        const entriesText = describeEntries(game, seat);
+        const entriesText = describeEntryStatistics(game, seat);
         return (
           <View
             key={seat}

@@ -9,7 +9,7 @@ import { MAX_TURN_COUNT } from "../../domain/game";
 import { getTurnCount, summarizeGame } from "../../domain/gameSummary";
 import { getGridRows } from "../../domain/gridRows";
 import { useCellPressHandler } from "../../hooks/useCellPressHandler";
-import { useScrollIntoView } from "../../hooks/useScrollIntoView";
+import { useScrollToRange } from "../../hooks/useScrollToRange";
 import { Card } from "../card/Card";
 import { SaveFailureNotice } from "../notice/SaveFailureNotice";
 import { AdjustmentsRow } from "./AdjustmentsRow";
@@ -22,15 +22,18 @@ export function ScoreGrid({ width }: { width: number }): ReactNode {
   const colors = useColors();
   const game = useGame();
   // A pending write marks no cell: cells are compared with the saved game only after a failure.
-  const outdatedGame = useGameState((state) =>
+  const savedGameAfterFailure = useGameState((state) =>
     state.failedSaveCount > 0 ? state.savedGame : null,
   );
   const handleCellPress = useCellPressHandler();
-  const { scrollViewProps, scrollToRange } = useScrollIntoView();
+  const { scrollViewProps, scrollToRange } = useScrollToRange();
   const windowHeight = useWindowDimensions().height;
 
   const summary = summarizeGame(game);
-  const rows = getGridRows(game, outdatedGame ? getChangedCells(game, outdatedGame) : []);
+  const rows = getGridRows(
+    game,
+    savedGameAfterFailure ? getChangedCells(game, savedGameAfterFailure) : [],
+  );
   const cellWidth = (width - GRID_LABEL_WIDTH) / game.players.length;
   const focusedTurn = getTurnCount(summary);
   // The rows below the window render in a second pass, so that they do not delay opening a game.

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { SMALL_GAP } from "../../constants/spacing";
 import { useColors } from "../../contexts/ThemeContext";
 import type { GameSummary } from "../../domain/gameSummary";
-import { describePosition, describeTotal } from "../../domain/gameText";
+import { describeStanding, describeTotal } from "../../domain/gameText";
 import { getStandings } from "../../domain/standings";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { Icon } from "../icon/Icon";
@@ -33,14 +33,14 @@ export function TotalsRow({ summary, cellWidth }: TotalsRowProps): ReactNode {
         </FixedText>
       </View>
       {getStandings(summary).map((standing) => {
-        const position = describePosition(summary, standing.seat);
-        const nameParts = [describeTotal(standing), position.toLowerCase()];
+        const standingText = describeStanding(summary, standing.seat);
+        const nameParts = [describeTotal(standing), standingText.toLowerCase()];
         return (
           <View
             key={standing.seat}
             accessible
             aria-label={nameParts.filter(Boolean).join(", ")}
-            style={[gridStyles.seatColumn, position !== "" && styles.topAligned]}
+            style={[gridStyles.seatColumn, standingText !== "" && styles.topAligned]}
           >
             <View style={[styles.number, { minHeight: fontSize * 1.25 }]}>
               <AnimatedTotal
@@ -49,11 +49,11 @@ export function TotalsRow({ summary, cellWidth }: TotalsRowProps): ReactNode {
                 maxFontSize={fontSize}
               />
             </View>
-            {position !== "" && (
-              <View style={styles.position}>
+            {standingText !== "" && (
+              <View style={styles.standing}>
                 {standing.isLeader && <Icon name="crown" color={colors.textMuted} size={14} />}
                 <FixedText variant="footnote" color="textMuted" numberOfLines={2} isCentered>
-                  {position}
+                  {standingText}
                 </FixedText>
               </View>
             )}
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   shortRow: { minHeight: 56, paddingVertical: 4 },
   topAligned: { justifyContent: "flex-start" },
   number: { justifyContent: "center" },
-  position: { flexDirection: "row", alignItems: "center", gap: 2, maxWidth: "100%" },
+  standing: { flexDirection: "row", alignItems: "center", gap: 2, maxWidth: "100%" },
 });

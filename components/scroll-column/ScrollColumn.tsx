@@ -3,13 +3,13 @@ import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "re
 
 import { GAP } from "../../constants/spacing";
 import { type ScrollTarget, ScrollTargetContext } from "../../contexts/ScrollTargetContext";
-import { useScrollIntoView } from "../../hooks/useScrollIntoView";
+import { useScrollToRange } from "../../hooks/useScrollToRange";
 
 type ScrollColumnProps = { children: ReactNode; style?: StyleProp<ViewStyle> };
 
 /** A scrolling column that keeps its scroll target visible, also when the keyboard shrinks it. */
 export function ScrollColumn({ children, style }: ScrollColumnProps): ReactNode {
-  const { scrollViewProps, scrollToRange } = useScrollIntoView();
+  const { scrollViewProps, scrollToRange } = useScrollToRange();
   const contentRef = useRef<View>(null);
   const [target, setTarget] = useState<ScrollTarget | null>(null);
   // Native scrolling is clamped to the content, so the effect must run again when that grows.

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { listWords } from "../../domain/words";
+import { formatWords } from "../../domain/words";
 import { useInvalidWords } from "../../hooks/useInvalidWords";
 import { Card } from "../card/Card";
 import { DictionaryStatus } from "../dictionary/DictionaryStatus";
@@ -22,7 +22,7 @@ export function WordVerdicts({ words }: { words: string[] }): ReactNode {
   }
 
   const isValid = result.value.length === 0;
-  const subject = listWords(isValid ? words : result.value);
+  const subject = formatWords(isValid ? words : result.value);
   return (
     <ScrollIntoView>
       <Card>

@@ -2,7 +2,7 @@ import { buildFinishedSummary, buildGame, buildSummary, repeatTurn } from "../..
 import {
   describeActivePlayer,
   describeOutcome,
-  describePosition,
+  describeStanding,
   describeTotal,
   describeTurnCount,
   describeWinners,
@@ -88,7 +88,7 @@ describe("describeTotal", () => {
   });
 });
 
-describe("describePosition", () => {
+describe("describeStanding", () => {
   it.each([
     ["", buildSummary()],
     ["Leads", buildSummary({ turns: [[24, 18]] })],
@@ -96,6 +96,6 @@ describe("describePosition", () => {
     ["Tied", buildSummary({ turns: [[24, 24]] })],
     ["Winner", buildFinishedSummary({ turns: [[24, 18]] })],
   ])("returns %j for the first seat", (expected, summary) => {
-    expect(describePosition(summary, 0)).toBe(expected);
+    expect(describeStanding(summary, 0)).toBe(expected);
   });
 });

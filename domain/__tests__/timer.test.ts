@@ -108,7 +108,7 @@ describe("restoreTimer", () => {
     expect(restoreTimer(120, 84)).toMatchObject({ status: "paused", remainingMs: 84_000 });
   });
 
-  it("restores an expired timer without the expiry time that triggers the chime", () => {
+  it("restores an expired timer without the expiry time that starts the pulse", () => {
     expect(restoreTimer(120, 0)).toMatchObject({ status: "expired", expiredAtMs: null });
   });
 

@@ -1,4 +1,4 @@
-import { openKeypad, pressKeys, typeMainWord } from "../support/actions";
+import { openEntrySheet, pressKeys, typeMainWord } from "../support/actions";
 import { expect, test } from "../support/fixtures";
 import { getButton, getLabeled, getRadio, getText, getTextbox } from "../support/locators";
 import {
@@ -11,14 +11,14 @@ import { captureState } from "./captureState";
 
 test("keypad-empty", async ({ page }) => {
   await openSampleGame(page);
-  await openKeypad(page);
+  await openEntrySheet(page);
   await expect(getLabeled(page, "Value, empty")).toBeVisible();
   await captureState(page);
 });
 
 test("keypad-sum", async ({ page }) => {
   await openSampleGame(page);
-  await openKeypad(page);
+  await openEntrySheet(page);
   await pressKeys(page, ["2", "1", "Plus", "8"]);
   await expect(getLabeled(page, "Value, 29 points")).toBeVisible();
   await captureState(page);
@@ -26,7 +26,7 @@ test("keypad-sum", async ({ page }) => {
 
 test("keypad-extreme", async ({ page }) => {
   await openEdgeCaseGame(page, "almost-full");
-  await openKeypad(page);
+  await openEntrySheet(page);
   await getRadio(page, "Points").click();
   await pressKeys(page, [
     "9",
@@ -47,7 +47,7 @@ test("keypad-extreme", async ({ page }) => {
 
 test("keypad-unicode", async ({ page }) => {
   await openEdgeCaseGame(page, "unicode");
-  await openKeypad(page);
+  await openEntrySheet(page);
   await pressKeys(page, ["2", "4"]);
   await expect(getLabeled(page, "Value, 24 points")).toBeVisible();
   await captureState(page);
@@ -55,7 +55,7 @@ test("keypad-unicode", async ({ page }) => {
 
 test("keypad-invalid", async ({ page }) => {
   await openSampleGame(page);
-  await openKeypad(page);
+  await openEntrySheet(page);
   await pressKeys(page, ["1", "2", "0", "0"]);
   await expect(getText(page, "Enter −999 to 999")).toBeVisible();
   await captureState(page);

@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { getButton, getRadio, getSheet, getTextbox } from "./locators";
 
 /** Opens the entry sheet of the focused cell. */
-export async function openKeypad(page: Page) {
+export async function openEntrySheet(page: Page) {
   await getButton(page, /^Enter .+’s points$/).click();
   await getButton(page, "Done").waitFor();
 }
@@ -16,13 +16,13 @@ export async function pressKeys(page: Page, keyNames: string[]) {
 
 /** Enters non-negative `points` in the focused cell, and waits until the sheet has closed. */
 export async function enterPoints(page: Page, points: number) {
-  await openKeypad(page);
+  await openEntrySheet(page);
   await pressKeys(page, [...String(points).split(""), "Done"]);
   await getSheet(page).waitFor({ state: "hidden" });
 }
 
 export async function typeMainWord(page: Page, word: string) {
-  await openKeypad(page);
+  await openEntrySheet(page);
   await getRadio(page, "Word").click();
   await getTextbox(page, "Main word").fill(word);
 }

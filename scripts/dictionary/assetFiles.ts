@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { hasContent, hashContent, serializeDatabase } from "./databaseFile";
+import { matchesContentHash, hashContent, serializeDatabase } from "./databaseFile";
 import type { Notice } from "./notices";
 import type { Tables } from "./tables";
 
@@ -21,7 +21,7 @@ export function findOutdatedFiles(
 ): AssetFile[] {
   const contentHash = hashContent(tables);
   const databasePath = path.join(directory, DATABASE_FILE_NAME);
-  const database = hasContent(databasePath, contentHash)
+  const database = matchesContentHash(databasePath, contentHash)
     ? readFileSync(databasePath)
     : serializeDatabase(tables);
   const manifest = { contentHash, byteCount: database.length, wordCount: tables.words.length };

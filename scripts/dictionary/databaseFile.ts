@@ -36,7 +36,7 @@ export function serializeDatabase(tables: Tables): Buffer {
 }
 
 /** Returns whether the stored hash and the rows of a database file both match `contentHash`. */
-export function hasContent(filePath: string, contentHash: string): boolean {
+export function matchesContentHash(filePath: string, contentHash: string): boolean {
   let database: Database.Database | undefined;
   try {
     database = new Database(filePath, { readonly: true });

@@ -11,7 +11,7 @@ const CONTENT = {
   subject: "Sunday game",
   htmlBody: "<table></table>",
   textBody: "Ana 212, Ben 198",
-  printHtml: "<html></html>",
+  attachmentHtml: "<html></html>",
 };
 
 beforeEach(() => {
@@ -32,7 +32,7 @@ describe("composeMail on Android", () => {
     });
   });
 
-  it("renders the attachment from the print document", async () => {
+  it("renders the attachment from attachmentHtml", async () => {
     await composeMail(CONTENT);
 
     expect(printToFileAsync).toHaveBeenCalledWith(

@@ -9,7 +9,7 @@ const CONTENT = {
   subject: "Sunday game",
   htmlBody: "<table></table>",
   textBody: "Ana 212, Ben 198",
-  printHtml: "<html></html>",
+  attachmentHtml: "<html></html>",
 };
 
 beforeEach(() => {

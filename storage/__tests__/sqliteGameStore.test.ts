@@ -131,12 +131,12 @@ describe("statement counts", () => {
     ["getGame", (gameStore) => gameStore.getGame("a")],
     ["listGames", (gameStore) => gameStore.listGames(10)],
     ["listFinishedGames", (gameStore) => gameStore.listFinishedGames()],
-  ])("are 1 for %s", async (_, read) => {
+  ])("are 1 for %s", async (_, runQuery) => {
     const { gameStore, recordStatements } = await openTestStores();
     await gameStore.saveGame(buildFinishedGame({ id: "a", turns: repeatTurn(50, [24, 18]) }));
     await gameStore.saveGame(buildFinishedGame({ id: "b" }));
 
-    expect(await recordStatements(() => read(gameStore))).toHaveLength(1);
+    expect(await recordStatements(() => runQuery(gameStore))).toHaveLength(1);
   });
 });
 

@@ -2,7 +2,7 @@ import { type RefObject, useCallback, useRef, useState } from "react";
 import type { ScrollView, ScrollViewProps } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
-type ScrollIntoView = {
+type ScrollControls = {
   scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
   /**
    * Scrolls the least distance that shows the content between the offsets `top` and `bottom`. `top`
@@ -11,7 +11,7 @@ type ScrollIntoView = {
   scrollToRange: (top: number, bottom: number) => void;
 };
 
-export function useScrollIntoView(): ScrollIntoView {
+export function useScrollToRange(): ScrollControls {
   const scrollViewRef = useRef<ScrollView>(null);
   const offsetRef = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
