@@ -1,6 +1,6 @@
 import { printAsync, printToFileAsync } from "expo-print";
 
-import { hasErrorCode } from "./shareServices";
+import { hasErrorCode } from "./dialogResults";
 
 /**
  * Android's WebView scales text by the system font size unless `textZoom` is set.

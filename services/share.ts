@@ -1,8 +1,8 @@
 import { shareAsync } from "expo-sharing";
 import { Dimensions, Share } from "react-native";
 
+import { waitForPresentation } from "./dialogResults";
 import { createPdfFile } from "./print";
-import { waitForPresentation } from "./shareServices";
 
 /** Distance in points from the bottom of the window to the arrow of the iPad's popover. */
 const POPOVER_BOTTOM_OFFSET = 88;

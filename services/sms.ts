@@ -1,7 +1,8 @@
 import { isAvailableAsync, sendSMSAsync } from "expo-sms";
 import { Platform } from "react-native";
 
-import { type ComposeResult, hasErrorCode, waitForPresentation } from "./shareServices";
+import { hasErrorCode, waitForPresentation } from "./dialogResults";
+import type { ComposeResult } from "./shareServices";
 
 // The underscores are not typos: Expo's conversion of class names splits the acronym.
 

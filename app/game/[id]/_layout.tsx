@@ -6,8 +6,9 @@ import { ScreenStack } from "../../../components/screen/ScreenStack";
 import { GameLoader } from "../../../components/status/GameLoader";
 import { GameProvider } from "../../../contexts/GameContext";
 import { useAppStateAutosave } from "../../../hooks/useAppStateAutosave";
+import { useScreenWakeLock } from "../../../hooks/useScreenWakeLock";
 import { useTimerExpiry } from "../../../hooks/useTimerExpiry";
-import { useTimerVisibility } from "../../../hooks/useTimerVisibility";
+import { useTimerPauseOnLeave } from "../../../hooks/useTimerPauseOnLeave";
 import { useUnsavedEntriesGuard } from "../../../hooks/useUnsavedEntriesGuard";
 
 export const unstable_settings = { anchor: "index" };
@@ -31,7 +32,8 @@ export default function GameLayout(): ReactNode {
 /** Runs each effect of the open game once, whichever of its routes is shown. */
 function GameEffects(): null {
   useTimerExpiry();
-  useTimerVisibility();
+  useTimerPauseOnLeave();
+  useScreenWakeLock();
   useAppStateAutosave();
   useUnsavedEntriesGuard();
   return null;

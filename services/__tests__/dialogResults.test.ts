@@ -1,4 +1,4 @@
-import { hasErrorCode, waitForPresentation } from "../shareServices";
+import { hasErrorCode, waitForPresentation } from "../dialogResults";
 import { createNativeError } from "./createNativeError";
 
 jest.useFakeTimers();

@@ -1,23 +1,16 @@
 import { useSegments } from "expo-router";
 import { useEffect } from "react";
 
-import { useActiveGameStore, useTimer } from "../contexts/GameContext";
-import { useServices } from "../contexts/ServicesContext";
+import { useActiveGameStore } from "../contexts/GameContext";
 import { showSaveError } from "../services/toast";
 import { useTimerDispatch } from "./useTimerDispatch";
 
-/**
- * Keeps the screen on while the timer runs or the table view is shown, and pauses the timer when
- * the user leaves the two routes that show it.
- */
-export function useTimerVisibility(): void {
-  const { setKeepAwake } = useServices();
+/** Pauses the timer when the user leaves the two routes that show it. */
+export function useTimerPauseOnLeave(): void {
   const store = useActiveGameStore();
-  const timer = useTimer();
   const dispatchTimer = useTimerDispatch();
   const routeName = useSegments().at(-1);
   const isTimerRoute = routeName === "[id]" || routeName === "fullscreen";
-  const shouldKeepAwake = timer.status === "running" || routeName === "fullscreen";
 
   useEffect(() => {
     if (!isTimerRoute) {
@@ -33,12 +26,4 @@ export function useTimerVisibility(): void {
     }
     return () => void pauseTimer();
   }, [isTimerRoute, store, dispatchTimer]);
-
-  useEffect(() => {
-    if (!shouldKeepAwake) {
-      return undefined;
-    }
-    void setKeepAwake(true);
-    return () => void setKeepAwake(false);
-  }, [shouldKeepAwake, setKeepAwake]);
 }
