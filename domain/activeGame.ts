@@ -13,6 +13,9 @@ import {
   finishGame,
   type Game,
   type GameEnding,
+  type GameNames,
+  renameGame,
+  reopenGame,
   type ScoreEntry,
 } from "./game";
 import { formatPoints } from "./numbers";
@@ -134,6 +137,14 @@ export function setTimerLength(
   };
 }
 
+export function renameActiveGame(
+  activeGame: ActiveGame,
+  names: GameNames,
+  { timestamp }: ClockReading,
+): ActiveGame {
+  return { ...activeGame, game: renameGame(activeGame.game, names, timestamp) };
+}
+
 export function finishActiveGame(
   activeGame: ActiveGame,
   ending: GameEnding,
@@ -141,4 +152,8 @@ export function finishActiveGame(
 ): ActiveGame {
   const game = finishGame(activeGame.game, ending, clock.timestamp);
   return applyTimerAction({ ...activeGame, game }, "pause", clock);
+}
+
+export function reopenActiveGame(activeGame: ActiveGame, { timestamp }: ClockReading): ActiveGame {
+  return { ...activeGame, game: reopenGame(activeGame.game, timestamp) };
 }

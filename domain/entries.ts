@@ -32,6 +32,11 @@ export function getEntryMatrix(game: Game): (ScoreEntry | null)[][] {
   return matrix;
 }
 
+/** Returns the last turn that has an entry, or 0 when there is none. */
+export function getLastEntryTurn(game: Game): number {
+  return game.entries.at(-1)?.turn ?? 0;
+}
+
 export function isLastTurnFilled(game: Game): boolean {
   const lastTurnEntries = game.entries.filter((entry) => entry.turn === MAX_TURN_COUNT);
   return lastTurnEntries.length === game.players.length;

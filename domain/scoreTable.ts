@@ -1,5 +1,5 @@
 import { formatFullDate } from "./dates";
-import { getEntryMatrix } from "./entries";
+import { getEntryMatrix, getLastEntryTurn } from "./entries";
 import type { Game } from "./game";
 import { summarizeGame } from "./gameSummary";
 import { describeOutcome, getDisplayTitle } from "./gameText";
@@ -24,7 +24,7 @@ export type ScoreTable = {
 
 export function getScoreTable(game: Game): ScoreTable {
   const summary = summarizeGame(game);
-  const lastTurn = game.entries.at(-1)?.turn ?? 0;
+  const lastTurn = getLastEntryTurn(game);
   const turnRows = getEntryMatrix(game).map((row, rowIndex) => ({
     label: String(rowIndex + 1),
     cells: row.map((entry) => (entry ? formatPoints(entry.points) : "")),

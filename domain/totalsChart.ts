@@ -1,4 +1,4 @@
-import { getEntryMatrix } from "./entries";
+import { getEntryMatrix, getLastEntryTurn } from "./entries";
 import type { Game } from "./game";
 import { summarizeGame } from "./gameSummary";
 import { describeOutcome, formatTotals } from "./gameText";
@@ -38,7 +38,7 @@ function getTicks(min: number, max: number, maxIntervalCount: number): number[] 
 export function getTotalsChartData(game: Game): TotalsChartData {
   const summary = summarizeGame(game);
   const entryMatrix = getEntryMatrix(game);
-  const lastTurn = game.entries.at(-1)?.turn ?? 0;
+  const lastTurn = getLastEntryTurn(game);
   const hasAdjustments = getAppliedAdjustments(summary) !== null;
 
   const series = getTotals(summary).map((finalTotal, seat) => {

@@ -1,11 +1,7 @@
-import { reopenGame } from "../domain/game";
+import { reopenActiveGame } from "../domain/activeGame";
 import { useCommitUpdate } from "./useCommitUpdate";
 
 export function useReopenGame(): () => void {
   const commitUpdate = useCommitUpdate();
-  return () =>
-    commitUpdate((activeGame, { timestamp }) => ({
-      ...activeGame,
-      game: reopenGame(activeGame.game, timestamp),
-    }));
+  return () => commitUpdate(reopenActiveGame);
 }

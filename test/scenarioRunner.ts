@@ -1,6 +1,10 @@
-import { applyEntryEdit, finishActiveGame, undoEntryEdit } from "../domain/activeGame";
+import {
+  applyEntryEdit,
+  finishActiveGame,
+  reopenActiveGame,
+  undoEntryEdit,
+} from "../domain/activeGame";
 import { getFocusedCell } from "../domain/entries";
-import { reopenGame } from "../domain/game";
 import { createActiveGameStore } from "../storage/activeGameStore";
 import type { GameStore } from "../storage/stores";
 import { buildGame } from "./builders";
@@ -52,10 +56,7 @@ export async function runScenario(
         );
         break;
       case "reopen":
-        await store.commitUpdate((activeGame, { timestamp }) => ({
-          ...activeGame,
-          game: reopenGame(activeGame.game, timestamp),
-        }));
+        await store.commitUpdate(reopenActiveGame);
         break;
       case "relaunch":
         store = createActiveGameStore(await loadGame(gameStore), gameStore);

@@ -2,7 +2,7 @@ import { type ReactNode, useRef, useState } from "react";
 
 import { useGame } from "../../contexts/GameContext";
 import { useSheetControls } from "../../contexts/SheetContext";
-import { renameGame } from "../../domain/game";
+import { renameActiveGame } from "../../domain/activeGame";
 import { resolveGameNames } from "../../domain/names";
 import { useCommitUpdate } from "../../hooks/useCommitUpdate";
 import { SheetTitle } from "../bottom-sheet/SheetTitle";
@@ -20,10 +20,7 @@ export function RenameSheet(): ReactNode {
   function saveNames(): void {
     if (fieldsRef.current?.validateFields()) {
       commitUpdate(
-        (activeGame, { timestamp }) => ({
-          ...activeGame,
-          game: renameGame(activeGame.game, resolveGameNames(names), timestamp),
-        }),
+        (activeGame, clock) => renameActiveGame(activeGame, resolveGameNames(names), clock),
         closeSheet,
       );
     }

@@ -41,7 +41,7 @@ export function TileEditor({ tiles, hint, onChange }: TileEditorProps): ReactNod
           />
         ))}
       </View>
-      {selectedIndex !== null && selectedIndex < tiles.length ? (
+      {selectedIndex !== null ? (
         <ScrollIntoView key={selectedIndex}>
           <TileMarkPicker
             tile={tiles[selectedIndex]}

@@ -2,11 +2,11 @@ import {
   applyEntryEdit,
   applyTimerAction,
   finishActiveGame,
+  renameActiveGame,
   setTimerLength,
   undoEntryEdit,
 } from "../../domain/activeGame";
 import { getChangedCells } from "../../domain/entries";
-import { renameGame } from "../../domain/game";
 import { buildGame, TIMESTAMP } from "../../test/builders";
 import { openTestStores } from "../../test/sqliteTestStores";
 import { createActiveGameStore } from "../activeGameStore";
@@ -60,10 +60,8 @@ function dispatchTimerAction(action) {
 }
 
 function commitTitle(title) {
-  return store.commitUpdate((activeGame, { timestamp }) => ({
-    ...activeGame,
-    game: renameGame(activeGame.game, { title, playerNames: ["Ana", "Ben"] }, timestamp),
-  }));
+  const names = { title, playerNames: ["Ana", "Ben"] };
+  return store.commitUpdate((activeGame, clock) => renameActiveGame(activeGame, names, clock));
 }
 
 function getDisplayedGame() {
