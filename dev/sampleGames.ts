@@ -9,6 +9,8 @@ const PLAYER_COUNT_CYCLE = [3, 2, 4, 2];
 const RACKS = ["VI", "XE", "AEU", "Q", "NT?", "OO"];
 const INSERT_BATCH_SIZE = 200;
 const MINUTE_MS = 60_000;
+const NEWEST_GAME_AGE_MS = 2 * MINUTE_MS;
+const GAME_INTERVAL_MS = 25 * 60 * MINUTE_MS;
 
 type GetRandomInteger = (upperBound: number) => number;
 
@@ -27,7 +29,8 @@ function createSampleGame(index: number, getRandomInteger: GetRandomInteger): Ga
   const playerCount = PLAYER_COUNT_CYCLE[index % PLAYER_COUNT_CYCLE.length];
   const nameOffset = index === 0 ? 0 : getRandomInteger(PLAYER_NAMES.length);
   const playerNames = [...PLAYER_NAMES, ...PLAYER_NAMES].slice(nameOffset).slice(0, playerCount);
-  const timestamp = new Date(Date.now() - (2 + index * 1500) * MINUTE_MS).toISOString();
+  const ageMs = NEWEST_GAME_AGE_MS + index * GAME_INTERVAL_MS;
+  const timestamp = new Date(Date.now() - ageMs).toISOString();
   const setup = { title: TITLES[index % TITLES.length], playerNames, timerSeconds: 120 };
   const isInProgress = index % 10 === 0;
   const entryCount = isInProgress ? 6 * playerCount + 1 : (9 + getRandomInteger(6)) * playerCount;

@@ -1,4 +1,11 @@
-import { type Cell, type Game, isValidPoints, MAX_TURN_COUNT, type ScoreEntry } from "./game";
+import {
+  type Cell,
+  type Game,
+  isValidPoints,
+  MAX_ABSOLUTE_POINTS,
+  MAX_TURN_COUNT,
+  type ScoreEntry,
+} from "./game";
 
 /** Orders cells in play order: by turn, then by seat. */
 export function compareCells(first: Cell, second: Cell): number {
@@ -61,7 +68,8 @@ function assertValidEntry(game: Game, { turn, seat, points }: ScoreEntry): void 
     throw new RangeError(`seat must be from 0 to ${game.players.length - 1}, received ${seat}`);
   }
   if (!isValidPoints(points)) {
-    throw new RangeError(`points must be an integer from -999 to 999, received ${points}`);
+    const range = `-${MAX_ABSOLUTE_POINTS} to ${MAX_ABSOLUTE_POINTS}`;
+    throw new RangeError(`points must be an integer from ${range}, received ${points}`);
   }
 }
 

@@ -1,6 +1,14 @@
-import { type EntryValue, type Game, isValidPoints, type ScoreEntry } from "./game";
+import {
+  type EntryValue,
+  type Game,
+  isValidPoints,
+  MAX_ABSOLUTE_POINTS,
+  type ScoreEntry,
+} from "./game";
 import { createKeypadState, getKeypadValue, type KeypadState } from "./keypad";
 import { EMPTY_PLAY, getPlayValue, type Play, validatePlay } from "./play";
+
+const RANGE_ERROR_MESSAGE = `Enter −${MAX_ABSOLUTE_POINTS} to ${MAX_ABSOLUTE_POINTS}`;
 
 export type EntryMode = "points" | "word";
 
@@ -34,7 +42,7 @@ export function getDraftValue({ mode, keypad, play }: EntryDraft): EntryValue | 
 
 export function validateDraftRange(draft: EntryDraft): string | null {
   const value = getDraftValue(draft);
-  return value && !isValidPoints(value.points) ? "Enter −999 to 999" : null;
+  return value && !isValidPoints(value.points) ? RANGE_ERROR_MESSAGE : null;
 }
 
 /** Returns the reason why `draft` cannot be saved, or null. */

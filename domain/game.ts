@@ -1,7 +1,7 @@
 export const PLAYER_COUNTS = [2, 3, 4];
 export const MAX_PLAYER_COUNT = 4;
 export const MAX_TURN_COUNT = 50;
-const MAX_ABSOLUTE_POINTS = 999;
+export const MAX_ABSOLUTE_POINTS = 999;
 
 export type RackRule = "home" | "club";
 

@@ -15,6 +15,9 @@ import { ErrorText } from "../text/ErrorText";
 import { FittedNumber } from "../text/FittedNumber";
 
 const TOTAL_WIDTH = 48;
+const FIELD_WIDTH_RATIO = 0.44;
+/** With large text, the name has a line of its own, which leaves more width for the field. */
+const LARGE_TEXT_FIELD_WIDTH_RATIO = 0.68;
 
 type RackRowProps = Omit<TextFieldProps, "accessibleName"> & {
   value: string;
@@ -35,7 +38,8 @@ export function RackRow({
   const { columnWidth, hasLargeText } = useWindowLayout();
   const [isFocused, setIsFocused] = useState(false);
   const { rack, errorMessage } = parseRack(fieldProps.value);
-  const fieldWidth = Math.round(columnWidth * (hasLargeText ? 0.68 : 0.44));
+  const fieldWidthRatio = hasLargeText ? LARGE_TEXT_FIELD_WIDTH_RATIO : FIELD_WIDTH_RATIO;
+  const fieldWidth = Math.round(columnWidth * fieldWidthRatio);
   const tilesWidth = fieldWidth - SMALL_GAP;
   const hasLetters = rack !== "" && !isNumericRack(rack);
   const showsTiles = !isFocused && hasLetters && fitsOneTileRow(rack, tilesWidth);

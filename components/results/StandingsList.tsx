@@ -12,6 +12,8 @@ import { AnimatedTotal } from "../text/AnimatedTotal";
 import { AppText } from "../text/AppText";
 import { FixedText } from "../text/FixedText";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 export function StandingsList({ game }: { game: Game }): ReactNode {
   return (
     <RowGroup>
@@ -32,7 +34,7 @@ export function StandingsList({ game }: { game: Game }): ReactNode {
                 {name}
               </AppText>
               <AppText variant="caption" color="textMuted">
-                {entriesText.replace("Average ", "Average\u00A0")}
+                {entriesText.replace("Average ", `Average${NO_BREAK_SPACE}`)}
               </AppText>
             </View>
             <AnimatedTotal standing={standing} availableWidth={72} maxFontSize={26} />

@@ -17,6 +17,9 @@ import { NamesRow } from "./NamesRow";
 import { TotalsRow } from "./TotalsRow";
 import { TurnRow } from "./TurnRow";
 
+/** The part of the row below the focused one that stays in view. */
+const NEXT_ROW_VISIBLE_RATIO = 0.5;
+
 /** The 50 turns, which scroll between the fixed rows of names and totals. */
 export function ScoreGrid({ width }: { width: number }): ReactNode {
   const colors = useColors();
@@ -46,7 +49,7 @@ export function ScoreGrid({ width }: { width: number }): ReactNode {
   };
 
   useEffect(() => {
-    const lastVisibleTurn = Math.min(MAX_TURN_COUNT, focusedTurn + 0.5);
+    const lastVisibleTurn = Math.min(MAX_TURN_COUNT, focusedTurn + NEXT_ROW_VISIBLE_RATIO);
     scrollToRange((focusedTurn - 1) * GRID_ROW_HEIGHT, lastVisibleTurn * GRID_ROW_HEIGHT);
   }, [focusedTurn, game.activeSeat, scrollToRange]);
 

@@ -15,6 +15,9 @@ import { summarizeGame } from "../../../domain/gameSummary";
 import { describeActivePlayer, describeOutcome, describeTurnCount } from "../../../domain/gameText";
 import { useWindowLayout } from "../../../hooks/useWindowLayout";
 
+/** The maximum size of a timer tile in each layout, relative to the content height. */
+const TILE_SIZE_RATIOS = { sideBySide: 0.2, stacked: 0.13, stackedShort: 0.09 };
+
 /** The table view: the timer, the active player and the totals, legible from a distance. */
 export default function FullscreenScreen(): ReactNode {
   const game = useGame();
@@ -22,6 +25,7 @@ export default function FullscreenScreen(): ReactNode {
   const { isShort, contentWidth, contentHeight } = useWindowLayout();
   const summary = summarizeGame(game);
   const paneWidth = (contentWidth - GAP) / 2;
+  const stackedTileRatio = isShort ? TILE_SIZE_RATIOS.stackedShort : TILE_SIZE_RATIOS.stacked;
   const title =
     game.status === "finished"
       ? describeOutcome(summary)
@@ -35,7 +39,7 @@ export default function FullscreenScreen(): ReactNode {
           <TimerBar
             direction="column"
             width={paneWidth}
-            maxTileSize={contentHeight * 0.2}
+            maxTileSize={contentHeight * TILE_SIZE_RATIOS.sideBySide}
             style={styles.flexible}
           />
           <SaveFailureNotice />
@@ -47,7 +51,7 @@ export default function FullscreenScreen(): ReactNode {
             <TimerBar
               direction="column"
               width={contentWidth}
-              maxTileSize={contentHeight * (isShort ? 0.09 : 0.13)}
+              maxTileSize={contentHeight * stackedTileRatio}
             />
           )}
           <LargeTotals width={contentWidth} />
