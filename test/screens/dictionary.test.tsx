@@ -311,25 +311,3 @@ describe("the dictionary over a game", () => {
     expect(getByName("Check a word")).toHaveDisplayValue("q");
   });
 });
-
-describe("Word list and licenses", () => {
-  it("says that the list is not official", async () => {
-    await launchApp({ url: "/settings" });
-
-    await pressButton("Word list and licenses");
-
-    expect(screen.getByText("This is not an official tournament list")).toBeVisible();
-  });
-
-  it.each([
-    ["SCOWL", /Kevin Atkinson/],
-    ["WordNet 3.1", /Copyright 2011 by Princeton University/],
-    ["Source Serif 4", /SIL OPEN FONT LICENSE/],
-  ])("shows the notice of %s", async (name, expectedNotice) => {
-    await launchApp({ url: "/settings/licenses" });
-
-    await pressButton(name);
-
-    expect(screen.getByText(expectedNotice)).toBeVisible();
-  });
-});

@@ -260,7 +260,7 @@ describe("other failed writes", () => {
 });
 
 describe("a database that cannot be opened", () => {
-  it("shows an error and leaves a corrupt file unchanged", async () => {
+  it("shows an error for a corrupt file, also after Retry", async () => {
     const filePath = createDatabasePath();
     writeFileSync(filePath, "This file is not a SQLite database.");
 
@@ -268,6 +268,15 @@ describe("a database that cannot be opened", () => {
     await pressButton("Retry");
 
     expect(getHeading("Couldn’t open your games")).toBeVisible();
+  });
+
+  it("leaves a corrupt file unchanged", async () => {
+    const filePath = createDatabasePath();
+    writeFileSync(filePath, "This file is not a SQLite database.");
+
+    await renderApp(createAppOnDatabase(filePath));
+    await pressButton("Retry");
+
     expect(readFileSync(filePath, "utf8")).toBe("This file is not a SQLite database.");
   });
 

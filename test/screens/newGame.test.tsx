@@ -34,12 +34,19 @@ async function fillNames(...names: string[]) {
 }
 
 describe("starting a game", () => {
-  it("defaults to two players with fallback names and a two-minute timer", async () => {
+  it("defaults to two players with fallback names", async () => {
     await launchForm();
 
     await pressButton("Start");
 
     expect(listTotals()).toEqual(["Player 1, total 0", "Player 2, total 0"]);
+  });
+
+  it("defaults to a two-minute timer", async () => {
+    await launchForm();
+
+    await pressButton("Start");
+
     expect(listTimerNames()).toEqual(["Time remaining 02:00", "Start timer"]);
   });
 

@@ -119,12 +119,19 @@ describe("correcting points", () => {
 });
 
 describe("the grid", () => {
-  it("ends at turn 50 and offers Finish game when every turn is filled", async () => {
+  it("has no turn 51 after turn 50 is filled", async () => {
     await launchGame(buildGame({ turns: [...repeatTurn(49, [10, 10]), [10]] }));
 
     await enterPoints("7");
 
     expect(listNames(/^Ben, turn 5\d/)).toEqual(["Ben, turn 50, 7 points"]);
+  });
+
+  it("offers Finish game when every turn is filled", async () => {
+    await launchGame(buildGame({ turns: [...repeatTurn(49, [10, 10]), [10]] }));
+
+    await enterPoints("7");
+
     expect(listNames(/^Enter|^Finish/)).toEqual(["Finish game"]);
   });
 

@@ -110,3 +110,25 @@ describe("the splash screen", () => {
     expect(events).toEqual(["dark", "hideSplashScreen"]);
   });
 });
+
+describe("Word list and licenses", () => {
+  it("says that the list is not official", async () => {
+    await launchApp({ url: "/settings" });
+
+    await pressButton("Word list and licenses");
+
+    expect(screen.getByText("This is not an official tournament list")).toBeVisible();
+  });
+
+  it.each([
+    ["SCOWL", /Kevin Atkinson/],
+    ["WordNet 3.1", /Copyright 2011 by Princeton University/],
+    ["Source Serif 4", /SIL OPEN FONT LICENSE/],
+  ])("shows the notice of %s", async (name, expectedNotice) => {
+    await launchApp({ url: "/settings/licenses" });
+
+    await pressButton(name);
+
+    expect(screen.getByText(expectedNotice)).toBeVisible();
+  });
+});

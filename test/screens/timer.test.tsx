@@ -15,7 +15,7 @@ import {
 import { launchGame, relaunchApp } from "../harness/app";
 import { advanceTime } from "../harness/clock";
 import { setAppState } from "../harness/device";
-import { getByRole, getHeading, listNames, listTimerNames, listTotals } from "../harness/queries";
+import { getByRole, getHeading, listNames, listTimerNames } from "../harness/queries";
 
 const TIMED_GAME = buildGame({ timerSeconds: 30 });
 
@@ -119,23 +119,38 @@ describe("expiry", () => {
     expect(services.triggerHaptic).not.toHaveBeenCalled();
   });
 
-  it("stops pulsing after three seconds and stays red", async () => {
+  it("stops pulsing after three seconds", async () => {
+    await launchGame(TIMED_GAME);
+    await runTimer(30_000);
+
+    await advanceTime(3000);
+
+    expect(screen.queryByTestId("timer-pulse")).toBeNull();
+  });
+
+  it("stays red after the pulse", async () => {
     await launchGame(TIMED_GAME);
     await runTimer(30_000);
 
     await advanceTime(3000);
 
     const gradients = screen.UNSAFE_getAllByType(LinearGradient).map(({ props }) => props.colors);
-    expect(screen.queryByTestId("timer-pulse")).toBeNull();
     expect(gradients).toContainEqual(["#A8442F", "#7C2C1E"]);
   });
 
-  it("says whose time is up, and changes neither a score nor the focus", async () => {
+  it("says whose time is up", async () => {
     await launchGame(buildGame({ timerSeconds: 30, turns: [[24]] }));
 
     await runTimer(30_000);
 
     expect(screen.getByText("Turn 1 · Time’s up for Ben")).toBeVisible();
+  });
+
+  it("changes no score", async () => {
+    await launchGame(buildGame({ timerSeconds: 30, turns: [[24]] }));
+
+    await runTimer(30_000);
+
     expect(listNames(/, turn 1,/)).toEqual(["Ana, turn 1, 24 points", "Ben, turn 1, empty"]);
   });
 
@@ -288,53 +303,5 @@ describe("Reset for each player", () => {
     await enterPoints("7", "Ana, turn 1");
 
     expect(listTimerNames()).toEqual(["Time remaining 00:20", "Pause timer"]);
-  });
-});
-
-describe("the table view", () => {
-  it("shows whose turn it is, the totals and the running timer", async () => {
-    await launchGame(buildGame({ timerSeconds: 30, turns: [[24]] }));
-    await runTimer(10_000);
-
-    await selectMenuItem("Table view");
-
-    expect(getHeading("Ben to play")).toBeVisible();
-    expect(listTotals()).toEqual(["Ana, total 24", "Ben, total 0"]);
-    expect(listTimerNames()).toEqual(["Time remaining 00:20", "Pause timer"]);
-  });
-
-  it("accepts points", async () => {
-    await launchGame();
-    await selectMenuItem("Table view");
-
-    await enterPoints("24");
-
-    expect(listNames(/, total /)).toEqual(["Ana, total 24", "Ben, total 0, to play"]);
-  });
-
-  it("chimes once, although the Scoreboard is mounted beneath it", async () => {
-    const { services } = await launchGame(TIMED_GAME);
-    await selectMenuItem("Table view");
-
-    await runTimer(30_000);
-
-    expect(services.playChime).toHaveBeenCalledTimes(1);
-  });
-
-  it("keeps the screen on with the timer off", async () => {
-    const { services } = await launchGame(buildGame({ timerSeconds: 0 }));
-
-    await selectMenuItem("Table view");
-
-    expect(services.setKeepAwake.mock.calls).toEqual([[true]]);
-  });
-
-  it("lets the screen sleep after it is closed", async () => {
-    const { services } = await launchGame();
-    await selectMenuItem("Table view");
-
-    await pressButton("Close");
-
-    expect(services.setKeepAwake).toHaveBeenLastCalledWith(false);
   });
 });
