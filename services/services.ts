@@ -14,7 +14,7 @@ export type Confirmation = {
   isDestructive: boolean;
 };
 
-/** Every effect outside the JavaScript runtime. An entry point or a test supplies all of them. */
+/** The storage and device effects that an entry point or a test supplies. */
 export type Services = ShareServices & {
   openStores: () => Promise<Stores>;
   openDictionaryStore: () => Promise<DictionaryStore>;
