@@ -17,7 +17,7 @@ export function PrefixMatches({ lookup, onSelect }: PrefixMatchesProps): ReactNo
   if (lookup.prefixMatches.length === 0) {
     return (
       <AppText variant="caption" color="textMuted" isCentered>
-        {`No ${lookup.isValid ? "other " : ""}words start with ${prefix}.`}
+        {lookup.isValid ? "No other words to suggest." : `No words start with ${prefix}.`}
       </AppText>
     );
   }

@@ -63,13 +63,15 @@ export function EntrySummary({ cell, draft, errorMessage }: EntrySummaryProps): 
       <View
         accessible
         aria-label={`Value, ${points === null ? "empty" : formatCount(points, "point")}`}
+        style={styles.value}
       >
         <FittedNumber
-          text={points === null ? `${expression}_` : formatPoints(points)}
+          text={points === null ? expression : formatPoints(points)}
           availableWidth={100}
           maxFontSize={42}
-          color={points === null ? colors.textMuted : valueColor}
+          color={valueColor}
         />
+        {points === null && <View style={[styles.caret, { backgroundColor: colors.accent }]} />}
       </View>
     </View>
   );
@@ -77,6 +79,8 @@ export function EntrySummary({ cell, draft, errorMessage }: EntrySummaryProps): 
 
 const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "center", gap: 10 },
+  value: { flexDirection: "row", alignItems: "center", minHeight: 54 },
+  caret: { width: 2, height: 36, marginHorizontal: 4 },
   details: { flex: 1 },
   heading: { flexDirection: "row", gap: 5 },
   turn: { flexShrink: 0 },

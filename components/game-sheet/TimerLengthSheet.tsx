@@ -25,7 +25,7 @@ export function TimerLengthSheet(): ReactNode {
       <ScrollColumn>
         <SheetTitle
           title="Timer length"
-          description="A new length resets the timer. Go below 00:30 to turn it off."
+          description="A new length resets the timer. Below 00:30 is off."
         />
         <RowGroup>
           <TimerLengthRow label="Time per turn" seconds={seconds} onChange={setSeconds} />

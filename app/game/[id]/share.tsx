@@ -18,7 +18,7 @@ export default function ShareScreen(): ReactNode {
         <ScoreTablePreview table={table} />
         {table.remainingRows.length > 0 && (
           <AppText variant="caption" color="textMuted" isCentered>
-            The printed sheet adds empty rows for the turns still to play.
+            Printing adds empty rows for the turns to come.
           </AppText>
         )}
       </ScrollColumn>
