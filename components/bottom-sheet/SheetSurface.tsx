@@ -28,7 +28,7 @@ export function SheetSurface({
   const surfaceStyle = {
     marginTop: insets.top + SMALL_GAP,
     paddingBottom: insets.bottom + GAP,
-    borderColor: colors.divider,
+    boxShadow: `0 0 0 1px ${colors.divider}`,
     backgroundColor: colors.screenBackground,
   };
 
@@ -62,7 +62,6 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: MAX_COLUMN_WIDTH,
     paddingHorizontal: GUTTER,
-    borderTopWidth: 1,
     borderTopLeftRadius: SHEET_RADIUS,
     borderTopRightRadius: SHEET_RADIUS,
   },

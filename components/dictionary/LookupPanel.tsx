@@ -34,7 +34,10 @@ export function LookupPanel({
   onChangeText,
   onOpenTwoLetterWords,
 }: LookupPanelProps): ReactNode {
-  const { columnWidth } = useWindowLayout();
+  const { columnWidth, isShort, isWide } = useWindowLayout();
+  // On a phone in landscape, the keyboard leaves room for only one row below the field.
+  const isSingleRow = isShort && isWide;
+  const tilesWidth = isSingleRow ? columnWidth / 2 : columnWidth - 2 * GUTTER;
   const { word, error } = parseWord(text);
   // The query also runs without a word, so that the import starts while the user is typing.
   const result = useDictionaryQuery(
@@ -56,9 +59,11 @@ export function LookupPanel({
       />
       {error === null && (
         <Card>
-          <TiledWord word={word} maxTileSize={56} availableWidth={columnWidth - 2 * GUTTER} />
-          {result.status !== "ready" && <DictionaryStatus result={result} />}
-          {lookup && <Verdict isValid={lookup.isValid} subject={word} />}
+          <View style={[styles.verdict, isSingleRow && styles.singleRow]}>
+            <TiledWord word={word} maxTileSize={56} availableWidth={tilesWidth} />
+            {result.status !== "ready" && <DictionaryStatus result={result} />}
+            {lookup && <Verdict isValid={lookup.isValid} subject={word} />}
+          </View>
           {lookup && <Definition lookup={lookup} />}
         </Card>
       )}
@@ -113,5 +118,7 @@ function Definition({ lookup }: { lookup: WordLookup }): ReactNode {
 
 const styles = StyleSheet.create({
   hint: { paddingVertical: GAP },
+  verdict: { gap: GAP },
+  singleRow: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-evenly" },
   definition: { gap: SMALL_GAP },
 });

@@ -71,7 +71,9 @@ export function EntrySummary({ cell, draft, errorMessage }: EntrySummaryProps): 
           maxFontSize={42}
           color={valueColor}
         />
-        {points === null && <View style={[styles.caret, { backgroundColor: colors.accent }]} />}
+        {points === null && draft.mode === "points" && (
+          <View style={[styles.caret, { backgroundColor: colors.accent }]} />
+        )}
       </View>
     </View>
   );

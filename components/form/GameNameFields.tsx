@@ -70,7 +70,7 @@ export function GameNameFields({ names, onChange, ref, children }: GameNameField
               fieldsRef.current[titleIndex] = field;
             }}
             accessibleName="Game title"
-            placeholder="Optional, such as “Sunday game”"
+            placeholder="Optional, like “Sunday game”"
             value={names.title}
             errorMessage={errors.title}
             returnKeyType="done"

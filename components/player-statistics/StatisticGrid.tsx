@@ -11,7 +11,10 @@ export function StatisticGrid({ statistics }: { statistics: Statistic[] }): Reac
   return (
     <View style={styles.grid}>
       {statistics.map(({ label, value }) => (
-        <View key={label} style={[styles.statistic, !hasLargeText && styles.equalWidth]}>
+        <View
+          key={label}
+          style={[styles.statistic, hasLargeText ? styles.naturalWidth : styles.equalWidth]}
+        >
           <AppText variant="title">{value}</AppText>
           <AppText variant="caption" color="textMuted">
             {label}
@@ -23,7 +26,8 @@ export function StatisticGrid({ statistics }: { statistics: Statistic[] }): Reac
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", columnGap: 4, rowGap: GAP },
+  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: GAP },
   statistic: { flexGrow: 1 },
+  naturalWidth: { paddingRight: GAP },
   equalWidth: { flexBasis: 0 },
 });
