@@ -37,6 +37,8 @@ export function PlayWordCard({ word, index, onChange, onRemove }: PlayWordCardPr
           placeholder={isMainWord ? "Type the word" : "Type a cross word"}
           value={word.text}
           autoFocus={word.text === ""}
+          // In landscape, Android's full-screen editor would cover the tiles.
+          disableFullscreenUI
           autoCapitalize="characters"
           returnKeyType="done"
           clearanceBelow={FIRST_TILE_ROW_HEIGHT}
