@@ -81,7 +81,7 @@ export function EntrySummary({ cell, draft, errorMessage }: EntrySummaryProps): 
 
 const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "center", gap: 10 },
-  value: { flexDirection: "row", alignItems: "center", minHeight: 54 },
+  value: { flexDirection: "row", alignItems: "center", minWidth: 10, minHeight: 54 },
   caret: { width: 2, height: 36, marginHorizontal: 4 },
   details: { flex: 1 },
   heading: { flexDirection: "row", gap: 5 },
