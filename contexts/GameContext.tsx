@@ -37,3 +37,7 @@ export function useGame(): Game {
 export function useTimer(): Timer {
   return useGameState((state) => state.activeGame.timer);
 }
+
+export function useIsTimerExpired(): boolean {
+  return useGameState((state) => state.activeGame.timer.status === "expired");
+}

@@ -14,6 +14,7 @@ import {
   type Game,
   type GameEnding,
   type GameNames,
+  hasTimer,
   renameGame,
   reopenGame,
   type ScoreEntry,
@@ -113,8 +114,7 @@ export function applyTimerAction(
   action: TimerAction,
   { nowMs }: ClockReading,
 ): ActiveGame {
-  const { status, timerSeconds } = activeGame.game;
-  if (action === "start" && (status === "finished" || timerSeconds === 0)) {
+  if (action === "start" && !hasTimer(activeGame.game)) {
     return activeGame;
   }
   const timer = reduceTimer(activeGame.timer, action, nowMs);

@@ -1,3 +1,4 @@
+import { replaceAt } from "./arrays";
 import { type Game, type GameNames, type GameSetup, MAX_PLAYER_COUNT } from "./game";
 import type { GameSummary } from "./gameSummary";
 import { getNameKey, isBlankText, isFallbackName, resolveGameNames } from "./names";
@@ -57,7 +58,7 @@ export function addPlayer(draft: GameDraft, name: string): GameDraft {
   const emptySeat = getNextEmptySeat(draft);
   return {
     ...draft,
-    typedNames: draft.typedNames.map((typedName, seat) => (seat === emptySeat ? name : typedName)),
+    typedNames: replaceAt(draft.typedNames, emptySeat, name),
     playerCount: Math.min(MAX_PLAYER_COUNT, Math.max(draft.playerCount, emptySeat + 1)),
   };
 }

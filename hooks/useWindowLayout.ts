@@ -13,6 +13,8 @@ type WindowLayout = {
   /** True when two panes fit side by side, or when the window is too short to stack them. */
   isWide: boolean;
   isShort: boolean;
+  /** A short, wide window, such as a phone in landscape. */
+  isShortLandscape: boolean;
   hasLargeText: boolean;
   /** The window width without the safe-area insets and the gutters. */
   contentWidth: number;
@@ -27,9 +29,11 @@ export function useWindowLayout(): WindowLayout {
   const insets = useSafeAreaInsets();
   const contentWidth = width - insets.left - insets.right - 2 * GUTTER;
   const isShort = height < MIN_TALL_WINDOW_HEIGHT;
+  const isShortLandscape = isShort && width > height;
   return {
-    isWide: width >= MIN_WIDE_WINDOW_WIDTH || (isShort && width > height),
+    isWide: width >= MIN_WIDE_WINDOW_WIDTH || isShortLandscape,
     isShort,
+    isShortLandscape,
     hasLargeText: fontScale > MAX_FIXED_TEXT_SCALE,
     contentWidth,
     contentHeight: height - insets.top - insets.bottom,

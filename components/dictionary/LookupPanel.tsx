@@ -34,10 +34,9 @@ export function LookupPanel({
   onChangeText,
   onOpenTwoLetterWords,
 }: LookupPanelProps): ReactNode {
-  const { columnWidth, isShort, isWide } = useWindowLayout();
+  const { columnWidth, isShortLandscape } = useWindowLayout();
   // On a phone in landscape, the keyboard leaves room for only one row below the field.
-  const isSingleRow = isShort && isWide;
-  const tilesWidth = isSingleRow ? columnWidth / 2 : columnWidth - 2 * GUTTER;
+  const tilesWidth = isShortLandscape ? columnWidth / 2 : columnWidth - 2 * GUTTER;
   const { word, error } = parseWord(text);
   // The query also runs without a word, so that the import starts while the user is typing.
   const result = useDictionaryQuery(
@@ -59,7 +58,7 @@ export function LookupPanel({
       />
       {error === null && (
         <Card>
-          <View style={[styles.verdict, isSingleRow && styles.singleRow]}>
+          <View style={[styles.verdict, isShortLandscape && styles.singleRow]}>
             <TiledWord word={word} maxTileSize={56} availableWidth={tilesWidth} />
             {result.status !== "ready" && <DictionaryStatus result={result} />}
             {lookup && <Verdict isValid={lookup.isValid} subject={word} />}

@@ -38,10 +38,9 @@ export function EntrySheet({ cell, lastMode, onModeChange }: EntrySheetProps): R
   const { editEntry } = useEntryActions();
   const { closeSheet } = useSheetControls();
   const triggerHaptic = useHaptics();
-  const { isWide, isShort } = useWindowLayout();
+  const isSideBySide = useWindowLayout().isShortLandscape;
   const [draft, setDraft] = useState(() => createEntryDraft(getEntry(game, cell), lastMode));
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const isSideBySide = isWide && isShort;
 
   function setMode(mode: EntryMode): void {
     setDraft({ ...draft, mode });

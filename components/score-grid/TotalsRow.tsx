@@ -9,6 +9,7 @@ import { getStandings } from "../../domain/standings";
 import { useWindowLayout } from "../../hooks/useWindowLayout";
 import { Icon } from "../icon/Icon";
 import { AnimatedTotal } from "../text/AnimatedTotal";
+import { LINE_HEIGHT_RATIO } from "../text/FittedNumber";
 import { FixedText } from "../text/FixedText";
 import { gridStyles } from "./gridStyles";
 
@@ -42,7 +43,7 @@ export function TotalsRow({ summary, cellWidth }: TotalsRowProps): ReactNode {
             aria-label={nameParts.filter(Boolean).join(", ")}
             style={[gridStyles.seatColumn, standingText !== "" && styles.topAligned]}
           >
-            <View style={[styles.number, { minHeight: fontSize * 1.25 }]}>
+            <View style={[styles.number, { minHeight: fontSize * LINE_HEIGHT_RATIO }]}>
               <AnimatedTotal
                 standing={standing}
                 availableWidth={cellWidth - SMALL_GAP}

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useGame, useTimer } from "../../contexts/GameContext";
+import { useGame, useIsTimerExpired } from "../../contexts/GameContext";
 import { useSheetControls } from "../../contexts/SheetContext";
 import { describeGameStatus, getDisplayTitle } from "../../domain/gameText";
 import { IconButton } from "../button/IconButton";
@@ -9,7 +9,7 @@ import { ShareHeaderButton } from "../share/ShareHeaderButton";
 
 export function ScoreboardHeader(): ReactNode {
   const game = useGame();
-  const isTimerExpired = useTimer().status === "expired";
+  const isTimerExpired = useIsTimerExpired();
   const { openSheet } = useSheetControls();
   return (
     <ScreenHeader

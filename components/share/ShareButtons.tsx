@@ -22,10 +22,10 @@ const SHARE_BUTTONS: { method: ShareMethod; label: string }[] = [
 
 export function ShareButtons(): ReactNode {
   const colors = useColors();
-  const { isShort, isWide, hasLargeText } = useWindowLayout();
+  const { isShortLandscape, hasLargeText } = useWindowLayout();
   const shareGame = useShareGame();
   const [isPending, setIsPending] = useState(false);
-  const isInline = hasLargeText || (isShort && isWide);
+  const isInline = hasLargeText || isShortLandscape;
 
   const openDialog = useExclusiveAction(async (method: ShareMethod) => {
     setIsPending(true);

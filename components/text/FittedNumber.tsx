@@ -6,7 +6,7 @@ import { getFixedTextScale } from "./fixedTextScale";
 
 /** An upper bound of the width of a tabular digit or a sign, relative to the font size. */
 const DIGIT_WIDTH_RATIO = 0.58;
-const LINE_HEIGHT_RATIO = 1.25;
+export const LINE_HEIGHT_RATIO = 1.25;
 
 type FittedNumberProps = {
   text: string;

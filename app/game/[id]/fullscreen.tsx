@@ -9,7 +9,7 @@ import { ScreenHeader } from "../../../components/screen/ScreenHeader";
 import { SplitView } from "../../../components/screen/SplitView";
 import { TimerBar } from "../../../components/timer/TimerBar";
 import { GAP } from "../../../constants/spacing";
-import { useGame, useTimer } from "../../../contexts/GameContext";
+import { useGame, useIsTimerExpired } from "../../../contexts/GameContext";
 import { hasTimer } from "../../../domain/game";
 import { summarizeGame } from "../../../domain/gameSummary";
 import { describeActivePlayer, describeOutcome, describeTurnCount } from "../../../domain/gameText";
@@ -21,7 +21,7 @@ const TILE_SIZE_RATIOS = { sideBySide: 0.2, stacked: 0.13, stackedShort: 0.09 };
 /** The table view: the timer, the active player and the totals, legible from a distance. */
 export default function FullscreenScreen(): ReactNode {
   const game = useGame();
-  const isTimerExpired = useTimer().status === "expired";
+  const isTimerExpired = useIsTimerExpired();
   const { isShort, contentWidth, contentHeight } = useWindowLayout();
   const summary = summarizeGame(game);
   const paneWidth = (contentWidth - GAP) / 2;

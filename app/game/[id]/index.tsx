@@ -10,7 +10,7 @@ import { SplitView } from "../../../components/screen/SplitView";
 import { TimerBar } from "../../../components/timer/TimerBar";
 import { TotalsChart } from "../../../components/totals-chart/TotalsChart";
 import { GAP } from "../../../constants/spacing";
-import { useGame, useGameState } from "../../../contexts/GameContext";
+import { useGame, useGameState, useIsTimerExpired } from "../../../contexts/GameContext";
 import { hasTimer } from "../../../domain/game";
 import { describeActivePlayer } from "../../../domain/gameText";
 import { useWindowLayout } from "../../../hooks/useWindowLayout";
@@ -41,7 +41,7 @@ export default function ScoreboardScreen(): ReactNode {
 function WideScoreboard(): ReactNode {
   const { isShort, hasLargeText, contentWidth, contentHeight } = useWindowLayout();
   const game = useGame();
-  const isTimerExpired = useGameState((state) => state.activeGame.timer.status === "expired");
+  const isTimerExpired = useIsTimerExpired();
   const sidePaneWidth = Math.min(MAX_SIDE_PANE_WIDTH, Math.round(contentWidth * SIDE_PANE_RATIO));
   const showsChart = !isShort || !hasTimer(game);
   const showsStandings = contentHeight >= MIN_HEIGHT_FOR_STANDINGS && !hasLargeText;
